@@ -1,0 +1,3 @@
+module dogear/server
+
+go 1.26.8
