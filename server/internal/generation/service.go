@@ -1,0 +1,154 @@
+package generation
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"hash/fnv"
+	"log/slog"
+	"slices"
+	"time"
+
+	"dogear/server/internal/language"
+)
+
+// RequestTimeout is below the app's 60 s, so the app receives an error response and not a dropped connection.
+const RequestTimeout = 55 * time.Second
+
+const quizCountKey = "quiz-count"
+
+// Service answers with the backend, or with the extractive engine while the backend is unavailable.
+type Service struct {
+	backend  Backend
+	fallback Engine
+	parts    PartStore
+}
+
+// Result is generated content and the engine that wrote it.
+type Result[Content any] struct {
+	Engine  EngineName `json:"engine"`
+	Content Content    `json:"content"`
+}
+
+type storedSummary struct {
+	Result[TimedSummary]
+	Variant int `json:"variant"`
+}
+
+// NewService returns a Service. fallback is the extractive engine.
+func NewService(backend Backend, fallback Engine, parts PartStore) *Service {
+	return &Service{backend: backend, fallback: fallback, parts: parts}
+}
+
+// Summarize returns the stored summary in languageCode, or writes one. A failed regeneration keeps the stored one.
+func (s *Service) Summarize(
+	ctx context.Context, source Source, languageCode string, shouldRegenerate bool,
+) (Result[TimedSummary], error) {
+	if err := validateLanguage(source, languageCode); err != nil {
+		return Result[TimedSummary]{}, err
+	}
+	key := "summary:" + languageCode
+	var stored storedSummary
+	isStored, err := s.parts.LoadPart(ctx, source, key, &stored)
+	if err != nil {
+		return Result[TimedSummary]{}, err
+	}
+	// A summary that the fallback wrote during an outage is replaced once the backend responds again.
+	if isStored && !shouldRegenerate && stored.Engine == s.backend.Name() {
+		return stored.Result, nil
+	}
+
+	request := SummaryRequest{Source: source, Language: languageCode, Variant: stored.Variant}
+	if isStored && shouldRegenerate {
+		request.Variant++
+	}
+	result, err := runWithFallback(ctx, s, func(ctx context.Context, engine Engine) (TimedSummary, error) {
+		summary, err := engine.Summarize(ctx, request)
+		if err != nil {
+			return TimedSummary{}, err
+		}
+		return ResolveSummary(source, summary)
+	})
+	if err != nil {
+		return Result[TimedSummary]{}, err
+	}
+	return result, s.parts.SavePart(ctx, source, key, storedSummary{Result: result, Variant: request.Variant})
+}
+
+// CreateQuiz writes a new quiz. Its seed changes only after a success, so a retry reuses the finished parts.
+func (s *Service) CreateQuiz(
+	ctx context.Context, source Source, languageCode string, questionCount int,
+) (Result[[]TimedQuestion], error) {
+	if err := validateLanguage(source, languageCode); err != nil {
+		return Result[[]TimedQuestion]{}, err
+	}
+	var quizCount int
+	if _, err := s.parts.LoadPart(ctx, source, quizCountKey, &quizCount); err != nil {
+		return Result[[]TimedQuestion]{}, err
+	}
+
+	request := QuizRequest{
+		Source: source, Language: languageCode, QuestionCount: questionCount, Seed: deriveQuizSeed(source, quizCount),
+	}
+	result, err := runWithFallback(ctx, s, func(ctx context.Context, engine Engine) ([]TimedQuestion, error) {
+		questions, err := engine.CreateQuiz(ctx, request)
+		if err != nil {
+			return nil, err
+		}
+		return ResolveQuiz(source, questions, request.Seed)
+	})
+	if err != nil {
+		return Result[[]TimedQuestion]{}, err
+	}
+	return result, s.parts.SavePart(ctx, source, quizCountKey, quizCount+1)
+}
+
+// AnswerQuestion answers a chat message. Neither the message nor the answer is stored.
+func (s *Service) AnswerQuestion(ctx context.Context, request ChatRequest) (Result[TimedAnswer], error) {
+	return runWithFallback(ctx, s, func(ctx context.Context, engine Engine) (TimedAnswer, error) {
+		answer, err := engine.AnswerQuestion(ctx, request)
+		if err != nil {
+			return TimedAnswer{}, err
+		}
+		return ResolveAnswer(request.Source, answer)
+	})
+}
+
+// Translate translates caption chunks. It has no fallback, since the extractive engine cannot translate.
+func (s *Service) Translate(ctx context.Context, chunks []string, targetLanguage string) ([]string, error) {
+	ctx, cancel := context.WithTimeout(ctx, RequestTimeout)
+	defer cancel()
+	translations, err := s.backend.Translate(ctx, chunks, targetLanguage)
+	if errors.Is(err, ErrEngineUnavailable) {
+		slog.WarnContext(ctx, "generation backend is unavailable for translation", "error", err)
+		return nil, ErrTranslationUnavailable
+	}
+	return translations, err
+}
+
+func runWithFallback[Content any](
+	ctx context.Context, service *Service, generate func(context.Context, Engine) (Content, error),
+) (Result[Content], error) {
+	ctx, cancel := context.WithTimeout(ctx, RequestTimeout)
+	defer cancel()
+	content, err := generate(ctx, service.backend)
+	if !errors.Is(err, ErrEngineUnavailable) {
+		return Result[Content]{Engine: service.backend.Name(), Content: content}, err
+	}
+	slog.WarnContext(ctx, "generation backend is unavailable; using the extractive engine", "error", err)
+	content, err = generate(ctx, service.fallback)
+	return Result[Content]{Engine: EngineExtractive, Content: content}, err
+}
+
+func validateLanguage(source Source, languageCode string) error {
+	if languageCode != source.Language && !slices.Contains(language.Codes, languageCode) {
+		return fmt.Errorf("%w: %q is neither a summary language nor %q", ErrLanguageUnsupported, languageCode, source.Language)
+	}
+	return nil
+}
+
+func deriveQuizSeed(source Source, quizCount int) uint64 {
+	hash := fnv.New64a()
+	hash.Write(fmt.Appendf(nil, "%s/%d/%d", source.ItemID, source.Version, quizCount))
+	return hash.Sum64()
+}
