@@ -1,0 +1,7 @@
+import type { AccountAdapters } from '@/types/adapters/account';
+
+import type { PreviewEnvironment } from '../previewEnvironment';
+
+export function createPreviewAccountAdapters(environment: PreviewEnvironment): AccountAdapters {
+  return {};
+}

@@ -1,0 +1,15 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = ['uuid', 'whisper.rn', '@shopify/flash-list'];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['**/*.test.ts', '**/*.test.tsx'],
+  testTimeout: 30_000,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+  ),
+};

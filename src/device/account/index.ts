@@ -1,0 +1,5 @@
+import type { AccountAdapters } from '@/types/adapters/account';
+
+export function createDeviceAccountAdapters(): AccountAdapters {
+  return {};
+}

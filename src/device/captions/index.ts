@@ -1,0 +1,5 @@
+import type { CaptionAdapters } from '@/types/adapters/captions';
+
+export function createDeviceCaptionAdapters(): CaptionAdapters {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { CoreServices } from '../core';
+
+export type DataDeletion = object;
+
+export function createDataDeletion(dependencies: CoreServices): DataDeletion {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { CaptionAdapters } from '@/types/adapters/captions';
+
+export type FakeCaptionAdapters = CaptionAdapters;
+
+export function createFakeCaptionAdapters(): FakeCaptionAdapters {
+  return {};
+}

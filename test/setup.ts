@@ -1,0 +1,9 @@
+import { configureGlobal } from 'fast-check';
+
+configureGlobal({ seed: 20270111 });
+
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
