@@ -1,7 +1,20 @@
-import type { AccountAdapters } from '@/types/adapters/account';
+import type { AccountAdapters, IdentityProvider } from '@/types/adapters/account';
 
-export type FakeAccountAdapters = AccountAdapters;
+import { createFakeStoreBilling, type FakeStoreBilling } from './storeBilling';
+
+export interface FakeAccountAdapters extends AccountAdapters {
+  storeBilling: FakeStoreBilling;
+}
+
+export function createFakeIdentityProvider(getEmail = () => 'user@example.org'): IdentityProvider {
+  return { requestCredential: async () => ({ identityToken: `dev-identity:${getEmail()}` }) };
+}
 
 export function createFakeAccountAdapters(): FakeAccountAdapters {
-  return {};
+  return {
+    identityProviders: { apple: createFakeIdentityProvider(), google: createFakeIdentityProvider() },
+    storeBilling: createFakeStoreBilling(),
+    AdContent: null,
+    appVersion: '1.0.0',
+  };
 }

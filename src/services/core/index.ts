@@ -8,9 +8,11 @@ import { createSegmentRepository, type SegmentRepository } from '@/db/segmentRep
 import { openSqlDatabase, type SqlDatabase } from '@/db/sqlDatabase';
 import type { Adapters } from '@/types/adapters';
 import type { DownloadRequest } from '@/types/adapters/storage';
+import type { ApiSchemas } from '@/types/api';
 
+import { createAuthorizedRequest } from './authorizedRequest';
 import { loadPendingDeletions, type PendingDeletions } from './pendingDeletions';
-import { loadSession, type SessionService } from './session';
+import { loadSession, type Session, type SessionService } from './session';
 import { loadSettings, type SettingsService } from './settings';
 
 /** Storage, the session and the API, which every feature uses. */
@@ -24,6 +26,7 @@ export interface CoreServices {
   session: SessionService;
   pendingDeletions: PendingDeletions;
   api: ApiClient;
+  describeDevice(): Promise<ApiSchemas['Device']>;
   /** Downloads an API path, such as `/models/balanced`, with the bearer token. */
   downloadFromApi(apiPath: string, request: Omit<DownloadRequest, 'url' | 'headers'>): Promise<void>;
   createId(): string;
@@ -33,16 +36,31 @@ export async function createCoreServices(adapters: Adapters): Promise<CoreServic
   const records = createRecordStore(adapters.keyValueStore, adapters.logError);
   const database = openSqlDatabase(adapters.openSqlConnection);
   const httpClient = createHttpClient(adapters);
-  const [items, settings, session, pendingDeletions] = await Promise.all([
+  const [items, settings] = await Promise.all([
     loadItemRepository(records),
     loadSettings(records, adapters.getPreferredLanguages()),
-    loadSession(records, adapters.secureStore),
-    loadPendingDeletions(records, adapters.secureStore, httpClient),
   ]);
+  const session = await loadSession(records, adapters.secureStore, items);
+
+  const describeDevice: CoreServices['describeDevice'] = async () => ({
+    deviceId: await adapters.getDeviceId(),
+    timeZone: adapters.getTimeZone(),
+  });
+  const anonymousApi = createApiClient((request) => httpClient(request, null));
+  const requestGuestSession = async (): Promise<Session> => anonymousApi.signInAsGuest(await describeDevice());
+  const sendAuthorizedRequest = createAuthorizedRequest(httpClient, session, requestGuestSession);
+  const pendingDeletions = await loadPendingDeletions({
+    adapters,
+    records,
+    session,
+    httpClient,
+    sendAuthorizedRequest,
+    requestGuestSession,
+  });
 
   const api = createApiClient(async (request) => {
-    await pendingDeletions.sendAll();
-    return httpClient(request, session.store.getState().token);
+    await pendingDeletions.sendDue();
+    return sendAuthorizedRequest(request);
   });
 
   return {
@@ -55,6 +73,7 @@ export async function createCoreServices(adapters: Adapters): Promise<CoreServic
     session,
     pendingDeletions,
     api,
+    describeDevice,
     downloadFromApi: (apiPath, request) =>
       adapters.files.downloadFile({
         ...request,

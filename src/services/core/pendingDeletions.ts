@@ -1,60 +1,177 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import type { HttpClient } from '@/api/httpClient';
+import type { HttpClient, HttpRequest, SendRequest } from '@/api/httpClient';
 import type { RecordStore } from '@/db/recordTable';
 import { hasErrorCode } from '@/lib/appError';
 import { createSerialQueue } from '@/lib/serialQueue';
-import type { SecureStore } from '@/types/adapters/storage';
+import type { Adapters } from '@/types/adapters';
 import type { ReadonlyStore } from '@/types/store';
 
-/** `id` is the ID of the item or of the user. */
-const deletionSchema = z.object({ kind: z.enum(['item', 'account']), id: z.string() });
+import type { Session, SessionService } from './session';
 
-export type PendingDeletion = z.infer<typeof deletionSchema>;
+const RETRY_DELAY_MS = 30_000;
+
+const deletionRecordSchema = z.object({
+  kind: z.enum(['item', 'account']),
+  /** The ID of the item or of the user. */
+  id: z.string(),
+  ownerId: z.string(),
+  isOwnerGuest: z.boolean(),
+  tokenExpiresAt: z.string().nullable(),
+  /** True once the server has rejected the stored token. The deletion then waits for a token of its owner. */
+  isTokenRejected: z.boolean(),
+});
+
+type DeletionRecord = z.infer<typeof deletionRecordSchema>;
+export type PendingDeletion = Pick<DeletionRecord, 'kind' | 'id'>;
+
+export interface PendingDeletionsState {
+  deletions: PendingDeletion[];
+  /** True when an account can be deleted only after its owner signs in again. */
+  isSignInRequired: boolean;
+}
 
 /** Server deletions that are stored, each with its token, until the server confirms them. */
 export interface PendingDeletions {
-  store: ReadonlyStore<{ deletions: PendingDeletion[] }>;
-  add(deletion: PendingDeletion, token: string): Promise<void>;
-  /** Sends each deletion in order. Rejects at the first one that has to be sent again. */
+  store: ReadonlyStore<PendingDeletionsState>;
+  /** The deletion belongs to the signed-in user. */
+  add(deletion: PendingDeletion, token: string | null): Promise<void>;
+  /** Tries every deletion. Rejects with the first failure; each failed deletion stays stored. */
   sendAll(): Promise<void>;
+  /** Never rejects, and sends nothing for `RETRY_DELAY_MS` after a failure, so that other calls are not delayed. */
+  sendDue(): Promise<void>;
+  /** Deletes the account of `session` if its deletion is pending. Returns whether it was. */
+  completeAccountDeletion(session: Session): Promise<boolean>;
 }
 
-export async function loadPendingDeletions(
-  records: RecordStore,
-  secureStore: SecureStore,
-  httpClient: HttpClient,
-): Promise<PendingDeletions> {
-  const table = records.openTable('pendingDeletion', deletionSchema);
-  const storedDeletions = await table.list();
-  const store = createStore(() => ({ deletions: storedDeletions }));
-  const enqueue = createSerialQueue();
-  const getTokenKey = (deletion: PendingDeletion): string => `deletion-token-${deletion.id}`;
+interface Dependencies {
+  adapters: Pick<Adapters, 'secureStore' | 'logError'>;
+  records: RecordStore;
+  session: SessionService;
+  httpClient: HttpClient;
+  sendAuthorizedRequest: SendRequest;
+  requestGuestSession(): Promise<Session>;
+}
 
-  async function sendDeletion(deletion: PendingDeletion): Promise<void> {
-    const url = deletion.kind === 'account' ? '/me' : `/items/${deletion.id}`;
-    try {
-      await httpClient({ method: 'DELETE', url }, await secureStore.getValue(getTokenKey(deletion)));
-    } catch (error) {
-      // Both codes are the response to a deletion that the server has already applied.
-      if (!hasErrorCode(error, 'not_found', 'unauthorized')) throw error;
+export async function loadPendingDeletions(dependencies: Dependencies): Promise<PendingDeletions> {
+  const { adapters, records, session, httpClient, sendAuthorizedRequest, requestGuestSession } = dependencies;
+  const table = records.openTable('pendingDeletion', deletionRecordSchema);
+  const recordsById = new Map((await table.list()).map((record) => [record.id, record]));
+  const store = createStore(computeState);
+  const enqueue = createSerialQueue();
+  let retryAt = 0;
+
+  function computeState(): PendingDeletionsState {
+    const storedRecords = [...recordsById.values()];
+    return {
+      deletions: storedRecords.map(({ kind, id }) => ({ kind, id })),
+      isSignInRequired: storedRecords.some(
+        (record) => record.kind === 'account' && record.isTokenRejected && !record.isOwnerGuest,
+      ),
+    };
+  }
+
+  async function putRecord(record: DeletionRecord): Promise<void> {
+    await table.put(record.id, record);
+    recordsById.set(record.id, record);
+    store.setState(computeState());
+  }
+
+  /** The deletion of an account also covers its items. */
+  async function removeRecord({ kind, id }: DeletionRecord): Promise<void> {
+    for (const record of [...recordsById.values()]) {
+      if (record.id !== id && !(kind === 'account' && record.ownerId === id)) continue;
+      await table.delete(record.id);
+      await adapters.secureStore.deleteValue(getTokenKey(record));
+      recordsById.delete(record.id);
     }
-    await table.delete(deletion.id);
-    await secureStore.deleteValue(getTokenKey(deletion));
-    store.setState(({ deletions }) => ({ deletions: deletions.filter(({ id }) => id !== deletion.id) }));
+    store.setState(computeState());
+  }
+
+  /** Returns false when the token is rejected and the deletion may not have been applied. */
+  async function sendWithStoredToken(record: DeletionRecord): Promise<boolean> {
+    const token = await adapters.secureStore.getValue(getTokenKey(record));
+    try {
+      await httpClient(createRequest(record), token);
+      return true;
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthorized')) throw error;
+      // Deleting an account revokes its tokens, so an unexpired token is rejected when the deletion is repeated.
+      const isUnexpired = token !== null && Date.parse(record.tokenExpiresAt ?? '') > Date.now();
+      if (record.kind === 'account' && isUnexpired) return true;
+      await putRecord({ ...record, isTokenRejected: true });
+      return false;
+    }
+  }
+
+  /** Returns false when no token of the owner can be obtained without a sign-in. */
+  async function sendWithNewToken(record: DeletionRecord): Promise<boolean> {
+    if (record.kind === 'account') {
+      if (!record.isOwnerGuest) return false;
+      const guestSession = await requestGuestSession();
+      if (guestSession.user.id === record.id) await httpClient(createRequest(record), guestSession.token);
+      return true;
+    }
+    // A guest's items belong to the user who signed in after that guest.
+    const { user, isExpired } = session.store.getState();
+    if (!user || isExpired || (user.id !== record.ownerId && !record.isOwnerGuest)) return false;
+    await sendAuthorizedRequest(createRequest(record));
+    return true;
+  }
+
+  async function sendDeletion(record: DeletionRecord): Promise<void> {
+    try {
+      const isApplied =
+        (!record.isTokenRejected && (await sendWithStoredToken(record))) || (await sendWithNewToken(record));
+      if (!isApplied) return;
+    } catch (error) {
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    }
+    await removeRecord(record);
+  }
+
+  async function sendRecords(): Promise<void> {
+    const errors: unknown[] = [];
+    for (const record of recordsById.values()) {
+      await sendDeletion(record).catch((error: unknown) => errors.push(error));
+      if (hasErrorCode(errors.at(-1), 'offline', 'timeout')) break;
+    }
+    if (errors.length === 0) return;
+    if (!hasErrorCode(errors[0], 'offline')) retryAt = Date.now() + RETRY_DELAY_MS;
+    throw errors[0];
   }
 
   return {
     store,
     async add(deletion, token) {
-      await secureStore.setValue(getTokenKey(deletion), token);
-      await table.put(deletion.id, deletion);
-      store.setState(({ deletions }) => ({ deletions: [...deletions, deletion] }));
+      const { user, expiresAt } = session.store.getState();
+      const owner = { ownerId: session.getUserId(), isOwnerGuest: user?.isGuest === true };
+      if (token !== null) await adapters.secureStore.setValue(getTokenKey(deletion), token);
+      await putRecord({ ...deletion, ...owner, tokenExpiresAt: expiresAt, isTokenRejected: false });
     },
-    sendAll: () =>
+    sendAll: () => enqueue(sendRecords),
+    sendDue: () =>
       enqueue(async () => {
-        for (const deletion of store.getState().deletions) await sendDeletion(deletion);
+        if (Date.now() >= retryAt) await sendRecords();
+      }).catch((error: unknown) => {
+        if (!hasErrorCode(error, 'offline')) adapters.logError('A pending deletion failed.', error);
+      }),
+    completeAccountDeletion: ({ user, token }) =>
+      enqueue(async () => {
+        const record = recordsById.get(user.id);
+        if (!record) return false;
+        await httpClient(createRequest(record), token);
+        await removeRecord(record);
+        return true;
       }),
   };
+}
+
+function getTokenKey({ id }: PendingDeletion): string {
+  return `deletion-token-${id}`;
+}
+
+function createRequest({ kind, id }: PendingDeletion): HttpRequest {
+  return { method: 'DELETE', url: kind === 'account' ? '/me' : `/items/${id}` };
 }
