@@ -1,0 +1,30 @@
+import { Fragment, type ReactElement } from 'react';
+import { Text } from 'react-native';
+
+import type { TextRange } from '@/lib/searchText';
+import { useColors } from '@/theme';
+
+import { AppText, type AppTextProps } from './AppText';
+
+interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
+  text: string;
+  /** Sorted and not overlapping. */
+  ranges: readonly TextRange[];
+}
+
+export function HighlightedText({ text, ranges, ...textProps }: HighlightedTextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <AppText {...textProps}>
+      {ranges.map(({ start, end }, index) => (
+        <Fragment key={start}>
+          {text.slice(ranges[index - 1]?.end ?? 0, start)}
+          <Text testID="search-match" style={{ backgroundColor: colors.highlight, color: colors.onSurface }}>
+            {text.slice(start, end)}
+          </Text>
+        </Fragment>
+      ))}
+      {text.slice(ranges.at(-1)?.end ?? 0)}
+    </AppText>
+  );
+}

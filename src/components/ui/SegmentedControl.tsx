@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { playHaptic } from '@/lib/haptics';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from '@/theme';
+
+import { AppText } from './AppText';
+import { PressableView } from './PressableView';
+
+const TRACK_INSET = 3;
+
+interface SegmentedControlProps<Value extends string | number> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const colors = useColors();
+  const selectedStyle = { backgroundColor: colors.surfaceSelected, boxShadow: `0 1px 3px ${colors.shadow}` };
+  const selectValue = (nextValue: Value): void => {
+    playHaptic('selection');
+    onChange(nextValue);
+  };
+  return (
+    <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressableView
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => selectValue(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && selectedStyle]}>
+              <AppText
+                variant="captionStrong"
+                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+                align="center"
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </PressableView>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: RADIUS.control },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET_SIZE, padding: TRACK_INSET },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.control - TRACK_INSET,
+  },
+  label: { fontSize: 14 },
+});
