@@ -11,6 +11,8 @@ export interface ItemRepository {
   store: ReadonlyStore<{ itemsById: Readonly<Record<string, Item>> }>;
   get(itemId: string): Item | null;
   listByUser(userId: string): Item[];
+  /** Includes unreadable records, whose files must be kept. */
+  listStoredIds(): Promise<string[]>;
   insert(item: Item): Promise<void>;
   /** Does nothing when the item has been deleted. A function receives the latest stored item. */
   update(itemId: string, changes: Partial<Item> | ((item: Item) => Partial<Item>)): Promise<void>;
@@ -34,6 +36,7 @@ export async function loadItemRepository(records: RecordStore): Promise<ItemRepo
     store,
     get: getItem,
     listByUser: (userId) => Object.values(store.getState().itemsById).filter((item) => item.userId === userId),
+    listStoredIds: table.listIds,
     insert: (item) => enqueueWrite(() => putItem(item)),
     update: (itemId, changes) =>
       enqueueWrite(async () => {

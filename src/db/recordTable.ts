@@ -9,6 +9,8 @@ const RECORD_FORMAT_VERSION = 1;
 export interface RecordTable<Value> {
   get(id: string): Promise<Value | null>;
   list(idPrefix?: string): Promise<Value[]>;
+  /** Includes the records that `list` skips because they do not match the schema. */
+  listIds(): Promise<string[]>;
   put(id: string, value: Value): Promise<void>;
   delete(id: string): Promise<void>;
   deleteByPrefix(idPrefix: string): Promise<void>;
@@ -48,6 +50,7 @@ export function createRecordStore(
         const entries = await keyValueStore.multiGet(await listKeys(idPrefix));
         return entries.map(([key, json]) => parseRecord(key, json)).filter((value) => value !== null);
       },
+      listIds: async () => (await listKeys('')).map((key) => key.slice(getKey('').length)),
       put: (id, value) => keyValueStore.setItem(getKey(id), JSON.stringify({ version: RECORD_FORMAT_VERSION, value })),
       delete: (id) => keyValueStore.multiRemove([getKey(id)]),
       async deleteByPrefix(idPrefix) {

@@ -18,6 +18,8 @@ export const itemSchema = z.object({
   mimeType: z.string(),
   durationSec: z.number(),
   sourceLang: z.string().nullable(),
+  /** The spoken language that the user chose. Null detects it. */
+  requestedLang: z.string().nullable(),
   status: z.enum(['queued', 'fetching', 'transcribing', 'summarizing', 'ready', 'failed']),
   failure: z.custom<Failure>().nullable(),
   /** Null when the transcript comes from a link's subtitles. */
@@ -28,6 +30,16 @@ export const itemSchema = z.object({
   transcriptVersion: z.number(),
   /** The version that the server stores. */
   uploadedTranscriptVersion: z.number(),
+  /** True from "Transcribe again" until the new transcript replaces the old one. */
+  isTranscribingAgain: z.boolean(),
+  /** The attempt under which the current or next transcription is charged. */
+  chargeAttempt: z.number(),
+  /** `requested` is a charge without a confirmation, which the server may have applied. */
+  chargeState: z.enum(['none', 'requested', 'open', 'refundDue']),
+  /** True while a link's audio has to be downloaded for playback only. */
+  isMediaPending: z.boolean(),
+  /** A deleted item is hidden until the deletion is undone or its data is removed. */
+  isDeleted: z.boolean(),
   playbackPositionMs: z.number(),
   createdAt: z.number(),
 });
@@ -35,6 +47,14 @@ export const itemSchema = z.object({
 export type Item = z.infer<typeof itemSchema>;
 export type ItemStatus = Item['status'];
 export type SourceType = Item['sourceType'];
+
+export function isProcessing(item: Item): boolean {
+  return item.status !== 'ready' && item.status !== 'failed';
+}
+
+export function needsTranscript(item: Item): boolean {
+  return item.transcriptVersion === 0 || item.isTranscribingAgain;
+}
 
 export interface TimedText {
   startMs: number;

@@ -1,16 +1,46 @@
+import { searchTranscripts, type TranscriptMatch } from '@/db/searchIndex';
+import { createSerialQueue } from '@/lib/serialQueue';
 import type { Unsubscribe } from '@/types/store';
 
-import type { CoreServices } from '../core';
-import type { AccountServices } from '../account';
-import type { NotesServices } from '../notes';
-import type { SpeechServices } from '../speech';
+import type { LibraryDependencies } from './dependencies';
+import { createImporter, type Importer } from './importer';
+import { measureItemDirectories } from './itemFiles';
+import { createItemRemoval, type ItemRemoval } from './itemRemoval';
+import { createPipeline, type Pipeline } from './pipeline';
+import { createUndoableDeletion, type UndoableDeletion } from './undoableDeletion';
+
+export interface Library extends ItemRemoval, UndoableDeletion {
+  /** Returns the first occurrence of `query` in each transcript, by item ID. */
+  searchTranscripts(query: string): Promise<Map<string, TranscriptMatch>>;
+  /** Returns the size of each item's files, by item ID. */
+  measureStorage(): Promise<Map<string, number>>;
+}
 
 export interface LibraryServices {
+  importer: Importer;
+  pipeline: Pipeline;
+  library: Library;
   startLibraryServices(): Unsubscribe;
 }
 
-export async function createLibraryServices(
-  dependencies: CoreServices & AccountServices & SpeechServices & NotesServices,
-): Promise<LibraryServices> {
-  return { startLibraryServices: () => () => undefined };
+export async function createLibraryServices(dependencies: LibraryDependencies): Promise<LibraryServices> {
+  const { adapters, database } = dependencies;
+  const enqueueFileTask = createSerialQueue();
+  const pipeline = createPipeline(dependencies);
+  const removal = createItemRemoval(dependencies, pipeline, enqueueFileTask);
+
+  return {
+    importer: createImporter(dependencies, enqueueFileTask),
+    pipeline,
+    library: {
+      ...removal,
+      ...createUndoableDeletion(dependencies, removal.deleteItem),
+      searchTranscripts: (query) => searchTranscripts(database, query),
+      measureStorage: () => measureItemDirectories(adapters.files),
+    },
+    startLibraryServices() {
+      removal.removeOrphans().catch((error: unknown) => adapters.logError('Orphans were not removed.', error));
+      return pipeline.start();
+    },
+  };
 }

@@ -1,0 +1,78 @@
+import type { SerialQueue } from '@/lib/serialQueue';
+import { isProcessing, needsTranscript } from '@/types/item';
+
+import type { LibraryDependencies } from './dependencies';
+import { getItemDirectory, ITEMS_DIRECTORY, measureItemDirectories } from './itemFiles';
+import type { Pipeline } from './pipeline';
+
+export interface ItemRemoval {
+  /** Stops and refunds unfinished work, and deletes the item on the device and on the server. */
+  deleteItem(itemId: string): Promise<void>;
+  /** Deletes the media file and keeps the transcript and the notes. Does nothing while the file is still needed. */
+  removeMedia(itemId: string): Promise<void>;
+  /** Deletes every item on the device, and sends no deletion to the server. */
+  deleteAllItems(): Promise<void>;
+  /** Completes what a kill interrupted: hidden items, and files or segments without an item. */
+  removeOrphans(): Promise<void>;
+}
+
+export function createItemRemoval(
+  dependencies: LibraryDependencies,
+  pipeline: Pipeline,
+  enqueueFileTask: SerialQueue,
+): ItemRemoval {
+  const { adapters, items, pendingDeletions, segments, session } = dependencies;
+
+  /** Segments go last: after a kill they identify the orphan whose notes are left. */
+  async function deleteLocalData(itemId: string): Promise<void> {
+    await items.delete(itemId);
+    await dependencies.deleteNotes(itemId);
+    await adapters.files.deletePath(getItemDirectory(itemId));
+    await segments.deleteByItem(itemId);
+  }
+
+  async function stopWork(itemId: string): Promise<void> {
+    await items.update(itemId, { isDeleted: true });
+    await pipeline.cancel(itemId);
+    await pipeline.abortDownload(itemId);
+  }
+
+  async function deleteItem(itemId: string): Promise<void> {
+    await stopWork(itemId);
+    const item = items.get(itemId);
+    if (!item) return;
+    const { token } = session.store.getState();
+    const canExistOnServer = item.sourceType === 'link' || item.transcriptVersion > 0;
+    if (canExistOnServer) await pendingDeletions.add({ kind: 'item', id: itemId }, token);
+    await deleteLocalData(itemId);
+    await pendingDeletions.sendDue();
+  }
+
+  return {
+    deleteItem,
+    async removeMedia(itemId) {
+      await pipeline.abortDownload(itemId);
+      const item = items.get(itemId);
+      if (!item?.mediaPath || isProcessing(item) || needsTranscript(item)) return;
+      await adapters.files.deletePath(item.mediaPath);
+      await items.update(itemId, { mediaPath: null, isMediaPending: false });
+    },
+    async deleteAllItems() {
+      const itemIds = await items.listStoredIds();
+      await Promise.all(itemIds.map(stopWork));
+      for (const itemId of new Set([...itemIds, ...(await segments.listItemIds())])) await deleteLocalData(itemId);
+      await adapters.files.deletePath(ITEMS_DIRECTORY);
+    },
+    async removeOrphans() {
+      const userId = session.store.getState().user?.id;
+      const hiddenItems = userId ? items.listByUser(userId).filter((item) => item.isDeleted) : [];
+      await enqueueFileTask(async () => {
+        const directoryIds = (await measureItemDirectories(adapters.files)).keys();
+        const ownerIds = new Set([...directoryIds, ...(await segments.listItemIds())]);
+        for (const storedId of await items.listStoredIds()) ownerIds.delete(storedId);
+        for (const orphanId of ownerIds) await deleteLocalData(orphanId);
+      });
+      for (const { id } of hiddenItems) await deleteItem(id);
+    },
+  };
+}
