@@ -1,0 +1,74 @@
+package source
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"fmt"
+	"os"
+	"os/exec"
+	"strings"
+	"syscall"
+	"time"
+)
+
+// terminationTimeout is how long a canceled subprocess has to stop its own children before it is killed.
+const terminationTimeout = 2 * time.Second
+
+// command is one run of yt-dlp, ffmpeg or ffprobe.
+type command struct {
+	name      string
+	arguments []string
+	// directory is the working and temporary directory.
+	directory        string
+	proxyEnvironment []string
+}
+
+// output is what a subprocess that ran to its end produced.
+type output struct {
+	stdout    []byte
+	stderr    string
+	hasFailed bool
+}
+
+// CheckTools returns ErrToolMissing, naming the programs, unless all are on PATH.
+func CheckTools() error {
+	var missingNames []string
+	for _, name := range []string{"yt-dlp", "ffmpeg", "ffprobe"} {
+		if _, err := exec.LookPath(name); err != nil {
+			missingNames = append(missingNames, name)
+		}
+	}
+	if len(missingNames) > 0 {
+		return fmt.Errorf("%w: %s", ErrToolMissing, strings.Join(missingNames, ", "))
+	}
+	return nil
+}
+
+// run returns an error only if the subprocess could not start or was stopped. A non-zero exit sets hasFailed.
+// The subprocess inherits only PATH: the server's environment holds secrets, and its no_proxy would bypass the guard.
+func (c command) run(ctx context.Context) (output, error) {
+	var stdout, stderr bytes.Buffer
+	process := exec.CommandContext(ctx, c.name, c.arguments...)
+	process.Dir = c.directory
+	process.Env = append(
+		[]string{"PATH=" + os.Getenv("PATH"), "TMPDIR=" + c.directory, "LC_ALL=C.UTF-8", "YTDLP_NO_PLUGINS=1"},
+		c.proxyEnvironment...,
+	)
+	process.Stdout, process.Stderr = &stdout, &stderr
+	process.Cancel = func() error { return process.Process.Signal(syscall.SIGTERM) }
+	process.WaitDelay = terminationTimeout
+
+	err := process.Run()
+	if ctx.Err() != nil {
+		return output{}, context.Cause(ctx)
+	}
+	var exitError *exec.ExitError
+	if err != nil && (!errors.As(err, &exitError) || !exitError.Exited()) {
+		return output{}, fmt.Errorf("run %s: %w", c.name, err)
+	}
+	if err != nil && strings.Contains(stderr.String(), "No space left on device") {
+		return output{}, fmt.Errorf("run %s in %s: %w", c.name, c.directory, syscall.ENOSPC)
+	}
+	return output{stdout: stdout.Bytes(), stderr: stderr.String(), hasFailed: err != nil}, nil
+}
