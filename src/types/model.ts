@@ -1,3 +1,5 @@
+import type { Failure } from './errors';
+
 export const QUALITIES = ['fast', 'balanced', 'accurate'] as const;
 export type Quality = (typeof QUALITIES)[number];
 
@@ -5,4 +7,15 @@ export type Quality = (typeof QUALITIES)[number];
 export interface ModelSource {
   quality: Quality;
   uri: string | null;
+}
+
+export type DownloadableQuality = Exclude<Quality, 'fast'>;
+
+export interface ModelState {
+  /** `paused` is an interrupted download, which continues from `receivedBytes`. */
+  status: 'absent' | 'downloading' | 'paused' | 'verifying' | 'installed';
+  bytes: number;
+  receivedBytes: number;
+  /** Why the last download stopped. */
+  failure: Failure | null;
 }

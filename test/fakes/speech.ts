@@ -1,6 +1,6 @@
-import type { TimedText } from '@/types/item';
-import { SAMPLE_RATE, type SpeechAdapters, type Transcriber } from '@/types/adapters/speech';
 import { throwIfAborted } from '@/lib/appError';
+import { SAMPLE_RATE, type SpeechAdapters, type Transcriber } from '@/types/adapters/speech';
+import type { TimedText } from '@/types/item';
 
 const WINDOW_MS = 30_000;
 
@@ -16,9 +16,11 @@ export function createFakeTranscriber(options: FakeTranscriberOptions): Transcri
     async transcribe(uri, lang, { startSample, durationSec, getModel, onWindow, signal }) {
       const allSegments = await options.getSegments(uri, durationSec);
       const durationMs = durationSec * 1000;
+      const abortion = new Promise((resolve) => signal.addEventListener('abort', resolve));
       for (let startMs = (startSample / SAMPLE_RATE) * 1000; startMs < durationMs; startMs += WINDOW_MS) {
+        throwIfAborted(signal);
         getModel();
-        await options.recognizeWindow(startMs);
+        await Promise.race([options.recognizeWindow(startMs), abortion]);
         throwIfAborted(signal);
         const endMs = Math.min(startMs + WINDOW_MS, durationMs);
         const segments = allSegments.filter((segment) => segment.startMs >= startMs && segment.startMs < endMs);

@@ -48,6 +48,20 @@ export interface VoiceDetector {
   detectSpeech(samples: Int16Array): Promise<SampleRange[]>;
 }
 
+export interface DecodeRequest {
+  uri: string;
+  startSample: number;
+  /** Decoding pauses until the returned promise resolves. */
+  onSamples(samples: Int16Array): Promise<void>;
+  signal: AbortSignal;
+}
+
+/** Streams the first audio track as mono PCM at `SAMPLE_RATE`. */
+export interface AudioDecoder {
+  /** Resolves at the end of the track, or once `signal` is aborted. */
+  decode(request: DecodeRequest): Promise<void>;
+}
+
 export interface SpeechAdapters {
   transcriber: Transcriber;
   recognizer: Recognizer;

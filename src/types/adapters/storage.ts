@@ -42,6 +42,12 @@ export interface FileReader {
   close(): void;
 }
 
+/** Random-access output. Either call throws `not_enough_storage` when the disk fills. */
+export interface FileWriter {
+  writeRange(start: number, bytes: Uint8Array): void;
+  close(): Promise<void>;
+}
+
 /** Files in the app's document directory. Each `path` is relative to it; parent directories are created as needed. */
 export interface FileStore {
   getUri(path: string): string;
@@ -50,6 +56,8 @@ export interface FileStore {
   listFiles(directory: string): Promise<StoredFile[]>;
   getFreeBytes(): Promise<number>;
   openReader(uri: string): Promise<FileReader>;
+  /** Creates or truncates the file. */
+  openWriter(path: string): Promise<FileWriter>;
   /** Throws `not_enough_storage` and leaves no partial file when the disk fills. */
   copyFile(sourceUri: string, path: string): Promise<void>;
   /**
