@@ -8,7 +8,7 @@ export interface TranscriptionWindow {
   segments: TimedText[];
   /** The offset, in samples at `SAMPLE_RATE`, at which the next window starts. */
   resumeSample: number;
-  /** Null until speech has been heard. */
+  /** Null until enough speech has been heard to detect it. */
   lang: string | null;
 }
 
@@ -35,7 +35,8 @@ export interface Recognition {
 
 /** Recognizes up to 30 s of mono PCM at `SAMPLE_RATE`. Concurrent calls run one at a time. */
 export interface Recognizer {
-  recognize(samples: Int16Array, lang: string | null, model: ModelSource): Promise<Recognition>;
+  /** Throws `cancelled` when `signal` is aborted. */
+  recognize(samples: Int16Array, lang: string | null, model: ModelSource, signal?: AbortSignal): Promise<Recognition>;
 }
 
 export interface SampleRange {
