@@ -1,12 +1,16 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['uuid', 'whisper.rn', '@shopify/flash-list'];
+const ES_MODULE_PACKAGES = ['uuid', 'whisper.rn', '@shopify/flash-list', 'mediabunny'];
 
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/*.test.ts', '**/*.test.tsx'],
   testTimeout: 30_000,
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+    '^mediabunny$': require.resolve('mediabunny'),
+  },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

@@ -24,6 +24,7 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
         </Stack.Protected>
         <Stack.Screen name="sign-in" />
+        <Stack.Screen name="auth/email" />
         <Stack.Screen name="auth/verify" />
       </Stack>
       <SnackbarHost />

@@ -29,3 +29,21 @@ export function createPreviewEnvironment(): PreviewEnvironment {
   window.previewOptions = options;
   return { apiUrl: window.previewApiUrl ?? `http://${location.hostname}:8080`, options };
 }
+
+/** Resolves when the option is not true or `signal` aborts. It lets a screenshot show a step that is otherwise instant. */
+export function waitUntilReleased(
+  { options }: PreviewEnvironment,
+  optionName: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  return new Promise((resolve) => {
+    const resolveIfReleased = (): void => {
+      if (options.getState()[optionName] === true && !signal?.aborted) return;
+      unsubscribe();
+      resolve();
+    };
+    const unsubscribe = options.subscribe(resolveIfReleased);
+    signal?.addEventListener('abort', resolveIfReleased);
+    resolveIfReleased();
+  });
+}

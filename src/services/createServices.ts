@@ -21,7 +21,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const [notes, captions] = await Promise.all([createNotesServices(shared), createCaptionServices(shared)]);
   const library = await createLibraryServices({ ...shared, ...notes });
   const features = { ...shared, ...notes, ...captions, ...library };
-  return { ...features, dataDeletion: createDataDeletion(features) };
+  return { ...features, dataDeletion: await createDataDeletion(features) };
 }
 
 /** Resumes stored work and subscribes to the device. Returns the function that stops both. */

@@ -45,6 +45,18 @@ export function createFakeFileStore(): FakeFileStore {
       const bytes = readFile(uri);
       return { bytes: bytes.length, readRange: async (start, end) => bytes.slice(start, end), close: () => undefined };
     },
+    async openWriter(path) {
+      let content = new Uint8Array();
+      return {
+        writeRange(start, bytes) {
+          const grownContent = new Uint8Array(Math.max(content.length, start + bytes.length));
+          grownContent.set(content);
+          grownContent.set(bytes, start);
+          content = grownContent;
+        },
+        close: async () => writeFile(path, content),
+      };
+    },
     copyFile: async (sourceUri, path) => writeFile(path, readFile(sourceUri)),
     async downloadFile({ url, path, signal, onProgress }) {
       throwIfAborted(signal);
