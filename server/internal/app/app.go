@@ -20,6 +20,7 @@ import (
 	"dogear/server/internal/events"
 	"dogear/server/internal/httpapi"
 	"dogear/server/internal/item"
+	"dogear/server/internal/link"
 	"dogear/server/internal/queue"
 	"dogear/server/internal/ratelimit"
 	"dogear/server/internal/storage"
@@ -41,6 +42,7 @@ type App struct {
 	Usage    *usage.Service
 	Auth     *auth.Service
 	Deletion *deletion.Service
+	Links    *link.Service
 
 	dependencies Dependencies
 	handlers     httpapi.Handlers

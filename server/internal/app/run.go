@@ -29,7 +29,7 @@ func (a *App) StartWorker(ctx context.Context) error {
 		return err
 	}
 	a.closers = append(a.closers, stop)
-	return nil
+	return a.startDownloadWorker(ctx)
 }
 
 // Serve runs the parts that ROLE selects until ctx is canceled, then lets the requests in flight finish. A worker

@@ -10,10 +10,13 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"dogear/server/internal/auth"
+	"dogear/server/internal/billing"
 	"dogear/server/internal/database"
 	"dogear/server/internal/generation/llm"
 	"dogear/server/internal/identity"
+	"dogear/server/internal/link"
 	"dogear/server/internal/mailer"
+	"dogear/server/internal/pages"
 	"dogear/server/internal/storage"
 )
 
@@ -42,10 +45,13 @@ type Config struct {
 	WorkerConcurrency int      `env:"WORKER_CONCURRENCY" envDefault:"4"`
 
 	Auth     auth.Config
+	Billing  billing.Config
 	Database database.Config
 	Identity identity.Config
+	Link     link.Config
 	LLM      llm.Config
 	Mail     mailer.Config
+	Pages    pages.Config
 	Storage  storage.Config
 }
 

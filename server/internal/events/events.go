@@ -42,7 +42,7 @@ func (p *Publisher) PublishItemChange(ctx context.Context, userID, itemID uuid.U
 		err = p.client.Publish(ctx, channelName, payload).Err()
 	}
 	if err != nil {
-		p.logger.WarnContext(ctx, "publish item change", "item_id", itemID, "error", err)
+		p.logger.WarnContext(ctx, "item change was not published", "itemId", itemID, "error", err)
 	}
 }
 
