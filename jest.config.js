@@ -5,7 +5,8 @@ const ES_MODULE_PACKAGES = ['uuid', 'whisper.rn', '@shopify/flash-list', 'mediab
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/*.test.ts', '**/*.test.tsx'],
-  testTimeout: 30_000,
+  // The first render of a cold run transforms React Native's lazily loaded modules inside the test.
+  testTimeout: 120_000,
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',

@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createFakeServer } from '../dev/fakeServer/createFakeServer';
+
+const CHARGE = { data: { itemId: 'item-1', minutes: 12 } };
+
+const test = baseTest.extend({
+  baseURL: async ({}, use) => {
+    const server = createFakeServer({ devDirectory: path.resolve('dev'), maxDelayMs: 0 }).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    await use(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+    server.close();
+  },
+});
+
+for (const [mode, expectedStatus] of Object.entries({ normal: 200, 402: 402, 500: 500 })) {
+  test(`the fake server answers a charge with ${expectedStatus} in mode ${mode}`, async ({ request }) => {
+    await request.post('/dev/mode', { data: { mode } });
+
+    expect((await request.post('/usage/charge', CHARGE)).status()).toBe(expectedStatus);
+  });
+}
+
+test('the fake server drops the connection in mode offline', async ({ request }) => {
+  await request.post('/dev/mode', { data: { mode: 'offline' } });
+
+  await expect(request.post('/usage/charge', CHARGE)).rejects.toThrow('socket hang up');
+});
