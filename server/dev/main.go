@@ -88,6 +88,7 @@ func newDependencies(settings config.Config, environment variables) app.Dependen
 		Now:        time.Now,
 		RateLimits: ratelimit.GetDefaultLimits().Multiply(rateLimitFactor),
 		Identity:   newIdentityProviders(),
+		Stores:     newBillingStores(),
 		LinkPolicy: netguard.NewPolicy(listLinkHosts(environment)...),
 		Middleware: []gin.HandlerFunc{allowLoopbackOrigins()},
 	}

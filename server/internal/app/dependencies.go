@@ -7,6 +7,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"dogear/server/internal/billing"
 	"dogear/server/internal/config"
 	"dogear/server/internal/generation"
 	"dogear/server/internal/identity"
@@ -20,6 +21,7 @@ type Dependencies struct {
 	Now        func() time.Time
 	RateLimits ratelimit.Limits
 	Identity   identity.Providers
+	Stores     billing.Stores
 	// LinkPolicy's zero value admits public addresses only.
 	LinkPolicy netguard.Policy
 	// GenerationBackend replaces the LLM server of Config.LLM when it is not nil.
@@ -34,10 +36,15 @@ func NewProductionDependencies(ctx context.Context, settings config.Config, logg
 	if err != nil {
 		return Dependencies{}, err
 	}
+	stores, err := billing.NewStores(settings.Billing)
+	if err != nil {
+		return Dependencies{}, err
+	}
 	return Dependencies{
 		Logger:     logger,
 		Now:        time.Now,
 		RateLimits: ratelimit.GetDefaultLimits(),
 		Identity:   providers,
+		Stores:     stores,
 	}, nil
 }
