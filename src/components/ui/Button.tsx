@@ -19,6 +19,7 @@ const VARIANT_COLORS = {
   secondary: { content: 'onSurface', background: 'surface', border: 'outlineVariant' },
   destructive: { content: 'surface', background: 'error' },
   text: { content: 'primary' },
+  inverse: { content: 'inverseOnSurface', background: 'inverseSurface' },
 } satisfies Record<string, ButtonColors>;
 
 const DISABLED_COLORS: ButtonColors = { content: 'onSurfaceVariant', background: 'surfaceVariant' };
@@ -30,6 +31,8 @@ export interface ButtonProps {
   /** A small rounded button, for toolbars and rows. */
   isCompact?: boolean;
   icon?: IconName;
+  /** Artwork in place of `icon`. */
+  logo?: ReactElement;
   trailingIcon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -43,6 +46,7 @@ export function Button({
   variant = 'primary',
   isCompact = false,
   icon,
+  logo,
   trailingIcon,
   isLoading = false,
   isDisabled = false,
@@ -67,6 +71,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={iconSize} color={colors[content]} />}
+      {!isLoading && logo}
       {!isLoading && icon && <Icon name={icon} size={iconSize} color={content} />}
       <AppText
         variant={isCompact ? 'captionStrong' : 'readingStrong'}

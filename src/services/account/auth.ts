@@ -48,7 +48,12 @@ export function createAuthService(core: CoreServices): AuthService {
   }
 
   return {
-    signInAsGuest: () => signIn(async () => api.signInAsGuest(await core.describeDevice())),
+    async signInAsGuest() {
+      const requestSession = async (): Promise<Session> => api.signInAsGuest(await core.describeDevice());
+      const outcome = await signIn(requestSession);
+      // The first response named the guest whose deletion was pending. The second names a new guest.
+      return outcome === 'accountDeleted' ? signIn(requestSession) : outcome;
+    },
     async sendSignInLink(typedEmail, uiLang) {
       const email = typedEmail.trim().toLowerCase();
       if (!emailSchema.safeParse(email).success) throw new AppError('invalid_email', 'email is not an address.');

@@ -11,6 +11,7 @@ export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'unverifie
 export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'cancelled';
 
 export interface BillingService {
+  /** Returns at least one plan, the yearly one first. */
   getPlans(): Promise<Plan[]>;
   /** Rejects only when nothing was paid, or with `receipt_invalid`. */
   purchase(planId: PlanId): Promise<PurchaseOutcome>;
@@ -68,7 +69,11 @@ export function createBillingService(
   }
 
   return {
-    getPlans: () => storeBilling.getPlans(),
+    async getPlans() {
+      const plans = await storeBilling.getPlans();
+      if (plans.length === 0) throw new AppError('not_found', 'The store returned no plans.');
+      return [...plans].sort((first, second) => second.price - first.price);
+    },
     async purchase(planId) {
       // No payment starts while the server cannot verify it, or when the user already has Pro.
       await enqueue(refreshPlan);

@@ -1,7 +1,72 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import type { ReadonlyStore } from '@/types/store';
+
+import type { CaptionServices } from '../captions';
 import type { CoreServices } from '../core';
+import type { LibraryServices } from '../library';
+import type { SpeechServices } from '../speech';
 
-export type DataDeletion = object;
+import type { AccountServices } from '.';
 
-export function createDataDeletion(dependencies: CoreServices): DataDeletion {
-  return {};
+const MARKER_ID = 'current';
+
+/** The tables that the deletion itself still needs while it removes all other records. */
+const RETAINED_KEY_PREFIXES = ['dataDeletion:', 'pendingDeletion:', 'session:'];
+
+export interface DataDeletion {
+  /** `isDeleted` is true from the end of a deletion until the next sign-in. */
+  store: ReadonlyStore<{ isDeleted: boolean }>;
+  /** Wipes the device and signs out. The server's deletion stays in `pendingDeletions` until it is confirmed. */
+  deleteAll(): Promise<void>;
+}
+
+type Dependencies = CoreServices & AccountServices & SpeechServices & LibraryServices & CaptionServices;
+
+/** Before it resolves, it completes a deletion that a kill interrupted. */
+export async function createDataDeletion(dependencies: Dependencies): Promise<DataDeletion> {
+  const { adapters, captions, library, models, pendingDeletions, records, session, settings, usage } = dependencies;
+  const markers = records.openTable('dataDeletion', z.object({ isRequestStored: z.boolean() }));
+  const store = createStore<{ isDeleted: boolean }>(() => ({ isDeleted: false }));
+  session.store.subscribe(({ user }) => user && store.setState({ isDeleted: false }));
+
+  async function storeServerRequest(): Promise<void> {
+    const { user, token, isExpired } = session.store.getState();
+    // From here on, a guest whose token is rejected must not be signed in to a new account.
+    session.markExpired();
+    if ((await markers.get(MARKER_ID))?.isRequestStored) return;
+    await markers.put(MARKER_ID, { isRequestStored: false });
+    if (user) await pendingDeletions.add({ kind: 'account', id: user.id }, isExpired ? null : token);
+    await markers.put(MARKER_ID, { isRequestStored: true });
+  }
+
+  async function wipeDevice(): Promise<void> {
+    await storeServerRequest();
+    await captions.stop();
+    await library.deleteAllItems();
+    await Promise.all([models.deleteAll(), usage.clear(), adapters.files.clearCache()]);
+    const keys = await adapters.keyValueStore.getAllKeys();
+    await adapters.keyValueStore.multiRemove(
+      keys.filter((key) => !RETAINED_KEY_PREFIXES.some((prefix) => key.startsWith(prefix))),
+    );
+  }
+
+  async function signOut(): Promise<void> {
+    await settings.reset();
+    await session.clear();
+    await markers.delete(MARKER_ID);
+    store.setState({ isDeleted: true });
+  }
+
+  if (await markers.get(MARKER_ID)) await wipeDevice().then(signOut);
+
+  return {
+    store,
+    async deleteAll() {
+      await wipeDevice();
+      await pendingDeletions.sendDue();
+      await signOut();
+    },
+  };
 }

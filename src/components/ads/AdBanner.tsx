@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useOpenPaywall } from '@/hooks/useOpenPaywall';
+import { useServices } from '@/hooks/useServices';
+import { CONTROL_HEIGHT, RADIUS, SCREEN_MARGIN, SPACING, useColors } from '@/theme';
+
+/** Renders nothing for Pro. */
+export function AdBanner(): ReactElement | null {
+  const { t } = useTranslation('paywall');
+  const colors = useColors();
+  const { AdContent } = useServices().adapters;
+  const openPaywall = useOpenPaywall();
+  if (useIsPro()) return null;
+
+  return (
+    <View testID="ad-banner" style={[styles.banner, { backgroundColor: colors.surfaceVariant }]}>
+      <View style={[styles.badge, { backgroundColor: colors.surface }]}>
+        <AppText variant="label" color="onSurfaceVariant">
+          {t('ad.badge')}
+        </AppText>
+      </View>
+      <View style={styles.content}>
+        {AdContent ? (
+          <AdContent />
+        ) : (
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+            {t('ad.placeholder')}
+          </AppText>
+        )}
+      </View>
+      <Button
+        label={t('ad.remove')}
+        variant="text"
+        isCompact
+        style={styles.button}
+        onPress={() => openPaywall({ kind: 'ads' })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 6,
+  },
+  badge: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADIUS.chip },
+  content: { flex: 1 },
+  button: { maxWidth: '55%' },
+});

@@ -1,0 +1,120 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { LegalLinks } from '@/components/account/LegalLinks';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { NoticeCard } from '@/components/ui/NoticeCard';
+import { UsageMeter } from '@/components/ui/UsageMeter';
+import { usePlans, usePurchase, useRestorePurchases } from '@/hooks/useBilling';
+import { useUsage } from '@/hooks/useUsage';
+import type { PaywallTrigger } from '@/services/account/paywall';
+import { SCREEN_MARGIN, SPACING } from '@/theme';
+import type { PlanId } from '@/types/adapters/account';
+
+import { BenefitList } from './BenefitList';
+import { BillingNotice } from './BillingNotice';
+import { PaywallHeader } from './PaywallHeader';
+import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
+
+export function ProOffer({ trigger }: { trigger: PaywallTrigger }): ReactElement {
+  const { t } = useTranslation(['paywall', 'common']);
+  const scrollView = useRef<ScrollView>(null);
+  const plans = usePlans();
+  const purchase = usePurchase();
+  const restore = useRestorePurchases();
+  const [chosenPlanId, setChosenPlanId] = useState<PlanId | null>(null);
+
+  const selectedPlan = plans.data?.find(({ id }) => id === chosenPlanId) ?? plans.data?.[0];
+  const isBusy = purchase.isPending || restore.isPending;
+  const action = restore.submittedAt > purchase.submittedAt ? 'restore' : 'purchase';
+  const result = action === 'restore' ? restore : purchase;
+  const isAwaitingPro = purchase.data === 'pending' || purchase.data === 'unverified';
+  const scrollToNotice = (): void => {
+    if (result.isSuccess || result.isError) scrollView.current?.scrollToEnd();
+  };
+
+  return (
+    <ScrollView ref={scrollView} contentContainerStyle={styles.content} onContentSizeChange={scrollToNotice}>
+      <TriggerHeader trigger={trigger} />
+      <BenefitList triggerKind={trigger.kind} />
+      <View style={styles.plans}>
+        {plans.isPending && <PlanPickerSkeleton />}
+        {plans.isError && (
+          <NoticeCard
+            tone="error"
+            icon="storefront-outline"
+            title={t('plans.unavailableTitle')}
+            message={t('plans.unavailableMessage')}
+          >
+            <Button label={t('common:retry')} icon="refresh" onPress={() => void plans.refetch()} />
+          </NoticeCard>
+        )}
+        {plans.data && selectedPlan && (
+          <PlanPicker
+            plans={plans.data}
+            selectedPlanId={selectedPlan.id}
+            isDisabled={isBusy}
+            onSelect={setChosenPlanId}
+          />
+        )}
+      </View>
+      <BillingNotice action={action} outcome={result.data} error={result.error} />
+      <View style={styles.footer}>
+        {!plans.isError && (
+          <Button
+            label={t(purchase.isPending ? 'purchasing' : 'subscribe')}
+            isLoading={purchase.isPending}
+            isDisabled={!selectedPlan || restore.isPending || isAwaitingPro}
+            onPress={() => selectedPlan && purchase.mutate(selectedPlan.id)}
+          />
+        )}
+        {!plans.isError && (
+          <AppText variant="caption" color="onSurfaceVariant" align="center" style={styles.renewal}>
+            {selectedPlan && t(`plans.${selectedPlan.id}.renewal`, { price: selectedPlan.displayPrice })}
+          </AppText>
+        )}
+        <LegalLinks>
+          <Button
+            label={t('restore')}
+            variant="text"
+            isCompact
+            isLoading={restore.isPending}
+            isDisabled={purchase.isPending}
+            onPress={() => restore.mutate()}
+          />
+        </LegalLinks>
+      </View>
+    </ScrollView>
+  );
+}
+
+function TriggerHeader({ trigger }: { trigger: PaywallTrigger }): ReactElement {
+  const { t } = useTranslation('paywall');
+  const { minutesUsed, minutesLimit, minutesLeft } = useUsage();
+  if (trigger.kind !== 'minutes') return <PaywallHeader title={t('title')} message={t(`reasons.${trigger.kind}`)} />;
+
+  const requirement = t('reasons.minutesRequired', { count: trigger.requiredMinutes });
+  const allowance = minutesLeft > 0 ? t('reasons.minutesLeft', { count: minutesLeft }) : t('reasons.noMinutesLeft');
+  return (
+    <PaywallHeader title={t('title')} message={`${requirement}\n${allowance}`}>
+      <View style={styles.meter}>
+        <UsageMeter
+          usedMinutes={minutesUsed}
+          limitMinutes={minutesLimit}
+          chargeMinutes={trigger.requiredMinutes}
+          label={allowance}
+        />
+      </View>
+    </PaywallHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  plans: { flexGrow: 1, marginTop: SPACING.xs },
+  footer: { marginTop: SPACING.xs },
+  renewal: { minHeight: 18, marginTop: SPACING.sm },
+  meter: { width: 200, marginVertical: SPACING.xs },
+});
