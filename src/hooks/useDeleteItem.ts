@@ -1,8 +1,24 @@
-import { useServices } from './useServices';
+import { useTranslation } from 'react-i18next';
 
-/** Returns a function that hides an item at once. The Library offers Undo, and then deletes the item. */
+import { playHaptic } from '@/lib/haptics';
+
+import { useServices } from './useServices';
+import { useShowSnackbar } from './useSnackbar';
+
+/** Returns a function that hides an item at once, and deletes it unless the user presses Undo. */
 export function useDeleteItem(): (itemId: string) => void {
-  const { adapters, library } = useServices();
-  return (itemId) =>
-    void library.deleteWithUndo(itemId).catch((error: unknown) => adapters.logError('The deletion failed.', error));
+  const { t } = useTranslation('library');
+  const { adapters, items, library } = useServices();
+  const showSnackbar = useShowSnackbar();
+
+  return (itemId) => {
+    const logFailure = (error: unknown): void => adapters.logError(`The deletion of item ${itemId} failed.`, error);
+    playHaptic('deletion');
+    library.hideItem(itemId).catch(logFailure);
+    showSnackbar({
+      text: t('deletion.done', { title: items.get(itemId)?.title }),
+      action: { label: t('deletion.undo'), onPress: () => void library.restoreItem(itemId).catch(logFailure) },
+      onExpire: () => void library.deleteItem(itemId).catch(logFailure),
+    });
+  };
 }

@@ -1,9 +1,12 @@
+import { createStore } from 'zustand/vanilla';
+
 import { AppError } from '@/lib/appError';
 import type { SerialQueue } from '@/lib/serialQueue';
 import { collapseWhitespace } from '@/lib/text';
 import { getChargeMinutes } from '@/lib/time';
 import type { PickedFile } from '@/types/adapters/media';
 import { MAX_TITLE_LENGTH, type Item } from '@/types/item';
+import type { ReadonlyStore } from '@/types/store';
 
 import type { MediaInfo } from '../speech';
 import type { LibraryDependencies } from './dependencies';
@@ -19,7 +22,14 @@ export type ImportPreview = { title: string; durationSec: number; thumbnailUri: 
   { sourceType: 'link'; url: string } | { sourceType: 'file' | 'photo'; uri: string; info: MediaInfo }
 );
 
+/** What the user has entered in the Import sheet, picked, or shared from another app. */
+export type ImportSource =
+  { kind: 'text'; text: string; isTyping?: boolean } | { kind: 'file' | 'photo'; file: PickedFile };
+
 export interface Importer {
+  /** Passes the source between routes. It is not a route parameter, so that a deep link cannot name a local file. */
+  store: ReadonlyStore<{ source: ImportSource | null }>;
+  setSource(source: ImportSource | null): void;
   previewLink(url: string, signal?: AbortSignal): Promise<ImportPreview>;
   /** Throws `unsupported_format`, `no_audio` or `media_too_long`. */
   previewFile(file: PickedFile, sourceType: 'file' | 'photo'): Promise<ImportPreview>;
@@ -30,6 +40,7 @@ export interface Importer {
 /** `enqueueFileTask` keeps the removal of orphans away from files whose item is not inserted yet. */
 export function createImporter(dependencies: LibraryDependencies, enqueueFileTask: SerialQueue): Importer {
   const { adapters, api, items, media, session, usage } = dependencies;
+  const store = createStore<{ source: ImportSource | null }>(() => ({ source: null }));
 
   async function storeSource(
     itemId: string,
@@ -77,6 +88,8 @@ export function createImporter(dependencies: LibraryDependencies, enqueueFileTas
   }
 
   return {
+    store,
+    setSource: (source) => store.setState({ source }),
     async previewLink(url, signal) {
       const { title, durationSec, thumbnailDataUrl = null, url: resolvedUrl } = await api.previewLink({ url }, signal);
       return {

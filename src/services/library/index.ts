@@ -7,9 +7,8 @@ import { createImporter, type Importer } from './importer';
 import { measureItemDirectories } from './itemFiles';
 import { createItemRemoval, type ItemRemoval } from './itemRemoval';
 import { createPipeline, type Pipeline } from './pipeline';
-import { createUndoableDeletion, type UndoableDeletion } from './undoableDeletion';
 
-export interface Library extends ItemRemoval, UndoableDeletion {
+export interface Library extends ItemRemoval {
   /** Returns the first occurrence of `query` in each transcript, by item ID. */
   searchTranscripts(query: string): Promise<Map<string, TranscriptMatch>>;
   /** Returns the size of each item's files, by item ID. */
@@ -34,7 +33,6 @@ export async function createLibraryServices(dependencies: LibraryDependencies): 
     pipeline,
     library: {
       ...removal,
-      ...createUndoableDeletion(dependencies, removal.deleteItem),
       searchTranscripts: (query) => searchTranscripts(database, query),
       measureStorage: () => measureItemDirectories(adapters.files),
     },

@@ -1,11 +1,14 @@
 import type { SerialQueue } from '@/lib/serialQueue';
-import { isProcessing, needsTranscript } from '@/types/item';
+import { needsTranscript, type Item } from '@/types/item';
 
 import type { LibraryDependencies } from './dependencies';
 import { getItemDirectory, ITEMS_DIRECTORY, measureItemDirectories } from './itemFiles';
 import type { Pipeline } from './pipeline';
 
 export interface ItemRemoval {
+  /** Hides an item. Unless `restoreItem` follows, `deleteItem` or the next start-up removes it. */
+  hideItem(itemId: string): Promise<void>;
+  restoreItem(itemId: string): Promise<void>;
   /** Stops and refunds unfinished work, and deletes the item on the device and on the server. */
   deleteItem(itemId: string): Promise<void>;
   /** Deletes the media file and keeps the transcript and the notes. Does nothing while the file is still needed. */
@@ -14,6 +17,10 @@ export interface ItemRemoval {
   deleteAllItems(): Promise<void>;
   /** Completes what a kill interrupted: hidden items, and files or segments without an item. */
   removeOrphans(): Promise<void>;
+}
+
+export function canRemoveMedia(item: Item): boolean {
+  return item.mediaPath !== null && !needsTranscript(item);
 }
 
 export function createItemRemoval(
@@ -49,11 +56,13 @@ export function createItemRemoval(
   }
 
   return {
+    hideItem: (itemId) => items.update(itemId, { isDeleted: true }),
+    restoreItem: (itemId) => items.update(itemId, { isDeleted: false }),
     deleteItem,
     async removeMedia(itemId) {
       await pipeline.abortDownload(itemId);
       const item = items.get(itemId);
-      if (!item?.mediaPath || isProcessing(item) || needsTranscript(item)) return;
+      if (!item?.mediaPath || !canRemoveMedia(item)) return;
       await adapters.files.deletePath(item.mediaPath);
       await items.update(itemId, { mediaPath: null, isMediaPending: false });
     },

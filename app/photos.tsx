@@ -1,0 +1,1 @@
+export { PhotoPickerScreen as default } from '@/components/photos/PhotoPickerScreen';

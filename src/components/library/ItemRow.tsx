@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { useCardStyle } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { PressableView } from '@/components/ui/PressableView';
+import { ThumbnailFrame } from '@/components/ui/ThumbnailFrame';
+import { useDeleteItem } from '@/hooks/useDeleteItem';
+import { useRetryItem } from '@/hooks/useRetryItem';
+import { useThumbnailUri } from '@/hooks/useThumbnailUri';
+import type { Period } from '@/services/library/libraryEntries';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme';
+import type { Item } from '@/types/item';
+
+import { ItemCaption } from './ItemCaption';
+import { ItemStatusLine } from './ItemStatusLine';
+import { SwipeToDelete } from './SwipeToDelete';
+
+const NARROW_WINDOW_WIDTH = 360;
+const CARD_PADDING = 10;
+
+interface ItemRowProps {
+  item: Item;
+  period: Period;
+  onOpenMenu(itemId: string): void;
+}
+
+export const ItemRow = memo(function ItemRow({ item, period, onOpenMenu }: ItemRowProps): ReactElement {
+  const { t, i18n } = useTranslation('library');
+  const { width, fontScale } = useWindowDimensions();
+  const thumbnailUri = useThumbnailUri(item);
+  const deleteItem = useDeleteItem();
+  const retryItem = useRetryItem();
+  const isFailed = item.status === 'failed';
+  const dateFormat: Intl.DateTimeFormatOptions =
+    period === 'today' || period === 'yesterday'
+      ? { hour: 'numeric', minute: '2-digit' }
+      : { day: 'numeric', month: 'short' };
+
+  return (
+    <SwipeToDelete recyclingKey={item.id} onDelete={() => deleteItem(item.id)}>
+      <View style={[useCardStyle(), styles.card]}>
+        <PressableView
+          onPress={() => router.push(`/item/${item.id}`)}
+          onLongPress={() => onOpenMenu(item.id)}
+          accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
+          onAccessibilityAction={() => deleteItem(item.id)}
+          style={styles.main}
+        >
+          <ThumbnailFrame
+            uri={thumbnailUri}
+            seed={item.id}
+            durationSec={item.durationSec}
+            width={width / fontScale < NARROW_WINDOW_WIDTH ? 72 : 100}
+            tiltDegrees={item.createdAt % 2 === 0 ? -1.5 : 1}
+          />
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {item.title}
+            </AppText>
+            <ItemCaption
+              sourceType={item.sourceType}
+              detail={new Date(item.createdAt).toLocaleString(i18n.language, dateFormat)}
+            />
+            <ItemStatusLine
+              item={item}
+              style={{ marginRight: (isFailed ? 2 : 1) * TOUCH_TARGET_SIZE - CARD_PADDING }}
+            />
+          </View>
+        </PressableView>
+        <View style={styles.actions}>
+          {isFailed && (
+            <IconButton
+              icon="refresh"
+              size={20}
+              color="primary"
+              label={t('actions.retryItem', { title: item.title })}
+              onPress={() => retryItem(item.id)}
+            />
+          )}
+          <IconButton
+            icon="ellipsis-horizontal"
+            size={20}
+            color="onSurfaceVariant"
+            label={t('actions.open', { title: item.title })}
+            onPress={() => onOpenMenu(item.id)}
+          />
+        </View>
+      </View>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  main: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: CARD_PADDING },
+  texts: { flex: 1, gap: 2, paddingVertical: 2 },
+  actions: { position: 'absolute', right: 0, bottom: 2, flexDirection: 'row' },
+});

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AdBanner } from '@/components/ads/AdBanner';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useImportActions, useIncomingShares } from '@/hooks/useImportSource';
+import { useLibraryItems } from '@/hooks/useLibraryItems';
+import { foldQuery } from '@/lib/searchText';
+import { SCREEN_MARGIN, SPACING } from '@/theme';
+
+import { EmptyLibrary } from './EmptyLibrary';
+import { ItemList } from './ItemList';
+import { MinutesButton } from './MinutesButton';
+import { SearchResultList } from './SearchResultList';
+
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation('library');
+  const items = useLibraryItems();
+  const { openImport } = useImportActions();
+  const [query, setQuery] = useState('');
+  const isSearching = foldQuery(query) !== '';
+  useIncomingShares();
+
+  function renderContent(): ReactElement {
+    if (isSearching) return <SearchResultList items={items} query={query} onClear={() => setQuery('')} />;
+    return items.length === 0 ? <EmptyLibrary /> : <ItemList items={items} />;
+  }
+
+  return (
+    <Screen edges={['top']}>
+      <TabHeader title={t('title')}>
+        <MinutesButton />
+      </TabHeader>
+      {(items.length > 0 || isSearching) && (
+        <View style={styles.search}>
+          <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      <View style={styles.content}>
+        {renderContent()}
+        <FloatingButton icon="add" label={t('add')} onPress={() => openImport(null)} />
+      </View>
+      <AdBanner />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs },
+  content: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
+import { useLibrarySearch } from '@/hooks/useLibraryItems';
+import { SCREEN_MARGIN, SPACING } from '@/theme';
+import type { Item } from '@/types/item';
+
+import { SearchResultRow } from './SearchResultRow';
+import { SkeletonRows } from './SkeletonRows';
+
+interface SearchResultListProps {
+  items: Item[];
+  query: string;
+  onClear(): void;
+}
+
+export function SearchResultList({ items, query, onClear }: SearchResultListProps): ReactElement {
+  const { t } = useTranslation('library');
+  const search = useLibrarySearch(items, query);
+  if (!search) return <SkeletonRows label={t('search.loading')} style={styles.skeleton} />;
+
+  const { results } = search;
+  return (
+    <FlashList
+      data={results}
+      renderItem={({ item: result }) => <SearchResultRow {...result} query={search.query} />}
+      keyExtractor={({ item }) => item.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        results.length > 0 ? (
+          <AppText role="status" variant="captionStrong" color="onSurfaceVariant" style={styles.count}>
+            {t('search.count', { count: results.length })}
+          </AppText>
+        ) : null
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-outline"
+          title={t('search.noResultsTitle')}
+          message={t('search.noResultsMessage', { query: search.query.trim() })}
+        >
+          <Button variant="text" label={t('search.clear')} onPress={onClear} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  count: { paddingVertical: SPACING.md },
+  skeleton: { padding: SCREEN_MARGIN },
+});

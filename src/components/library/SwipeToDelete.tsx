@@ -1,0 +1,58 @@
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { RADIUS, SPACING, useColors } from '@/theme';
+
+const DELETE_DISTANCE = 110;
+
+interface SwipeToDeleteProps {
+  /** The list reuses a row for another item. The row closes when this value changes. */
+  recyclingKey: string;
+  onDelete(): void;
+  children: ReactNode;
+}
+
+export function SwipeToDelete({ recyclingKey, onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const swipeable = useRef<SwipeableMethods>(null);
+  useLayoutEffect(() => swipeable.current?.reset(), [recyclingKey]);
+  return (
+    <Swipeable
+      ref={swipeable}
+      rightThreshold={DELETE_DISTANCE}
+      overshootRight={false}
+      renderRightActions={renderDeleteAction}
+      onSwipeableOpen={onDelete}
+      containerStyle={styles.container}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+function renderDeleteAction(): ReactElement {
+  return <DeleteAction />;
+}
+
+function DeleteAction(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={[styles.action, { backgroundColor: useColors().error }]}>
+      <View style={styles.label}>
+        <Icon name="trash-outline" size={22} color="surface" />
+        <AppText variant="captionStrong" color="surface">
+          {t('delete')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginBottom: SPACING.md, overflow: 'visible' },
+  action: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', borderRadius: RADIUS.card },
+  label: { alignItems: 'center', gap: 2, paddingHorizontal: SPACING.xxl },
+});

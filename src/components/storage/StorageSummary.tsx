@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { DashedDivider } from '@/components/ui/DashedDivider';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import type { StorageUsage } from '@/hooks/useStorageUsage';
+import { formatBytes } from '@/lib/formatBytes';
+import { SPACING } from '@/theme';
+
+/** A smaller share would draw no bar at all. */
+const MIN_VISIBLE_FRACTION = 0.02;
+
+export function StorageSummary({ usage: { recordings, usedBytes, freeBytes } }: { usage: StorageUsage }): ReactElement {
+  const { t, i18n } = useTranslation('library');
+  const freeText = t('storage.free', { size: formatBytes(freeBytes, i18n.language) });
+  const fraction = usedBytes === 0 ? 0 : Math.max(MIN_VISIBLE_FRACTION, usedBytes / (usedBytes + freeBytes));
+  return (
+    <Card style={styles.card}>
+      <AppText variant="figure">{formatBytes(usedBytes, i18n.language)}</AppText>
+      <AppText color="onSurfaceVariant">{t('storage.count', { count: recordings.length })}</AppText>
+      <ProgressBar fraction={fraction} label={freeText} style={styles.spaced} />
+      <AppText variant="captionStrong" color="onSurfaceVariant">
+        {freeText}
+      </AppText>
+      <DashedDivider style={styles.spaced} />
+      <AppText variant="caption" color="onSurfaceVariant">
+        {t('storage.explanation')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginVertical: SPACING.xs },
+  spaced: { marginVertical: 10 },
+});

@@ -1,0 +1,67 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { startOfMonth } from 'date-fns/startOfMonth';
+
+import type { TranscriptMatch } from '@/db/searchIndex';
+import { findMatchRanges, foldQuery, foldText, type TextRange } from '@/lib/searchText';
+import type { Item } from '@/types/item';
+
+const RECENT_DAY_COUNT = 7;
+/** The characters of a snippet before its match. A longer lead would push the match past the visible lines. */
+const SNIPPET_LEAD_LENGTH = 32;
+
+/** A recent period, or the first millisecond of a month. */
+export type Period = 'today' | 'yesterday' | 'lastWeek' | number;
+
+export type LibraryEntry = { kind: 'heading'; period: Period } | { kind: 'item'; period: Period; item: Item };
+
+export interface SearchResult {
+  item: Item;
+  transcriptMatch: TranscriptMatch | null;
+}
+
+function getPeriod(createdAt: number, now: number): Period {
+  const dayCount = differenceInCalendarDays(now, createdAt);
+  if (dayCount <= 0) return 'today';
+  if (dayCount === 1) return 'yesterday';
+  return dayCount < RECENT_DAY_COUNT ? 'lastWeek' : startOfMonth(createdAt).getTime();
+}
+
+/** Inserts a heading before the first item of each period. `items` are sorted newest first. */
+export function groupByPeriod(items: Item[], now: number): LibraryEntry[] {
+  const entries: LibraryEntry[] = [];
+  for (const item of items) {
+    const period = getPeriod(item.createdAt, now);
+    if (entries.at(-1)?.period !== period) entries.push({ kind: 'heading', period });
+    entries.push({ kind: 'item', period, item });
+  }
+  return entries;
+}
+
+/** Returns the items whose title matches, then those that match only in the transcript, each in the given order. */
+export function rankSearchResults(
+  items: Item[],
+  query: string,
+  matchesByItemId: ReadonlyMap<string, TranscriptMatch>,
+): SearchResult[] {
+  const foldedQuery = foldQuery(query);
+  const titleResults: SearchResult[] = [];
+  const transcriptResults: SearchResult[] = [];
+  for (const item of items) {
+    const result = { item, transcriptMatch: matchesByItemId.get(item.id) ?? null };
+    if (foldText(item.title).includes(foldedQuery)) titleResults.push(result);
+    else if (result.transcriptMatch) transcriptResults.push(result);
+  }
+  return [...titleResults, ...transcriptResults];
+}
+
+/** Shortens the start of `excerpt`, at a word where the script has spaces, and locates `query` in the result. */
+export function createSnippet(excerpt: string, query: string): { text: string; ranges: TextRange[] } {
+  const matchStart = findMatchRanges(excerpt, query)[0]?.start ?? 0;
+  const lead = Array.from(excerpt.slice(0, matchStart));
+  const shortLead = lead
+    .slice(-SNIPPET_LEAD_LENGTH)
+    .join('')
+    .replace(/^\S*\s/, '');
+  const text = lead.length > SNIPPET_LEAD_LENGTH ? `…${shortLead}${excerpt.slice(matchStart)}` : excerpt;
+  return { text, ranges: findMatchRanges(text, query) };
+}
