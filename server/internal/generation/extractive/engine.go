@@ -1,121 +1,106 @@
 // Package extractive implements generation.Engine without a model, by selecting text from the transcript.
+//
+// A transcript is analyzed once into a document: sentences, term statistics, noun phrases and chapters. Summaries,
+// quizzes and chat answers only read that document.
 package extractive
 
 import (
-	"cmp"
 	"context"
-	"slices"
-	"strings"
-	"unicode"
+	"hash/maphash"
+	"sync"
+
+	lru "github.com/hashicorp/golang-lru/v2"
 
 	"dogear/server/internal/generation"
 )
 
+// cachedDocumentCount bounds the cache. The document of a 4 h transcript takes about 6 MB.
+const cachedDocumentCount = 32
+
 // Engine is safe for concurrent use.
-type Engine struct{}
+type Engine struct {
+	documents *lru.Cache[documentKey, func() *document]
+	hashSeed  maphash.Seed
+}
+
+var _ generation.Engine = (*Engine)(nil)
+
+// documentKey includes a hash of the content because clients choose item IDs and can reuse one after deletion.
+type documentKey struct {
+	itemID      string
+	version     int
+	contentHash uint64
+}
 
 // Passage is a range of segments. EndIndex is exclusive.
-type Passage struct{ StartIndex, EndIndex int }
-
-// NewEngine returns an Engine.
-func NewEngine() *Engine { return &Engine{} }
-
-func splitWords(text string) []string {
-	words := strings.FieldsFunc(strings.ToLower(text), func(character rune) bool { return !unicode.IsLetter(character) })
-	return slices.DeleteFunc(words, func(word string) bool { return len(word) < 5 })
+type Passage struct {
+	StartIndex, EndIndex int
 }
 
-// listLongestSegments returns the index of the longest segment in each of count equal parts.
-func listLongestSegments(source generation.Source, count int) []int {
-	var indexes []int
-	count = min(count, len(source.Segments))
-	for part := range count {
-		best := part * len(source.Segments) / count
-		for index := best; index < (part+1)*len(source.Segments)/count; index++ {
-			if len(source.Segments[index].Text) > len(source.Segments[best].Text) {
-				best = index
-			}
-		}
-		indexes = append(indexes, best)
-	}
-	return indexes
+// NewEngine returns an Engine with an empty cache.
+func NewEngine() *Engine {
+	documents, _ := lru.New[documentKey, func() *document](cachedDocumentCount) // New fails only for a size below 1.
+	return &Engine{documents: documents, hashSeed: maphash.MakeSeed()}
 }
 
-// Summarize selects key points from the whole transcript.
+// Summarize returns an overview, key points and chapters in the transcript's language.
 func (engine *Engine) Summarize(_ context.Context, request generation.SummaryRequest) (generation.Summary, error) {
 	if request.Language != request.Source.Language {
 		return generation.Summary{}, generation.ErrTranslationUnavailable
 	}
-	summary := generation.Summary{Chapters: engine.FindChapters(request.Source)}
-	for _, index := range listLongestSegments(request.Source, 5+request.Variant%3) {
-		summary.Overview = cmp.Or(summary.Overview, request.Source.Segments[index].Text)
-		summary.KeyPoints = append(summary.KeyPoints, generation.KeyPoint{Text: request.Source.Segments[index].Text, SegmentIndex: index})
-	}
-	return summary, nil
+	return engine.getDocument(request.Source).summarize(request.Variant), nil
 }
 
-// CreateQuiz blanks one word in each of QuestionCount segments.
+// CreateQuiz returns cloze questions in the transcript's language and order.
 func (engine *Engine) CreateQuiz(_ context.Context, request generation.QuizRequest) ([]generation.Question, error) {
 	if request.Language != request.Source.Language {
 		return nil, generation.ErrTranslationUnavailable
 	}
-	var questions []generation.Question
-	for _, index := range listLongestSegments(request.Source, len(request.Source.Segments)) {
-		text := request.Source.Segments[index].Text
-		for _, word := range splitWords(text) {
-			if strings.Contains(text, word) && !slices.ContainsFunc(questions, func(question generation.Question) bool { return question.Answer == word }) {
-				questions = append(questions, generation.Question{Prompt: strings.ReplaceAll(text, word, "_____"), Answer: word, SegmentIndex: index})
-				break
-			}
-		}
-	}
-	if len(questions) < max(request.QuestionCount, 4) {
-		return nil, generation.ErrTranscriptTooShort
-	}
-	for index := range questions {
-		for offset := range 3 {
-			questions[index].Distractors[offset] = questions[(index+offset+1)%len(questions)].Answer
-		}
-	}
-	return questions[:request.QuestionCount], nil
+	return engine.getDocument(request.Source).createQuiz(request.QuestionCount, request.Seed)
 }
 
-// AnswerQuestion quotes the best-matching segment.
+// AnswerQuestion quotes the passage that best matches request.Message.
 func (engine *Engine) AnswerQuestion(_ context.Context, request generation.ChatRequest) (generation.Answer, error) {
-	passages := engine.FindPassages(request.Source, request.Message, 1)
-	if len(passages) == 0 {
-		return generation.Answer{Text: generation.NotCoveredText}, nil
-	}
-	index := passages[0].StartIndex
-	return generation.Answer{Text: request.Source.Segments[index].Text, IsCovered: true, SegmentIndexes: []int{index}}, nil
+	return engine.getDocument(request.Source).answerQuestion(request.Message, request.History)
 }
 
-// FindPassages returns at most limit passages that match query, best first.
+// FindPassages returns at most limit passages that share a term with query, best first.
 func (engine *Engine) FindPassages(source generation.Source, query string, limit int) []Passage {
+	document := engine.getDocument(source)
 	var passages []Passage
-	queryWords := splitWords(query)
-	scores := make([]int, len(source.Segments))
-	for index, segment := range source.Segments {
-		for _, word := range splitWords(segment.Text) {
-			if slices.Contains(queryWords, word) {
-				scores[index]++
-			}
-		}
-		if scores[index] > 0 {
-			passages = append(passages, Passage{StartIndex: index, EndIndex: index + 1})
-		}
+	for _, match := range document.findMatches(document.parseQuery(query), limit) {
+		passages = append(passages, Passage{
+			StartIndex: document.sentences[match.startIndex].segmentIndex,
+			EndIndex:   document.sentences[match.endIndex-1].lastSegmentIndex + 1,
+		})
 	}
-	slices.SortStableFunc(passages, func(left, right Passage) int { return scores[right.StartIndex] - scores[left.StartIndex] })
-	return passages[:min(limit, len(passages))]
+	return passages
 }
 
 // FindChapters returns the chapters of source, sorted by SegmentIndex. The first starts at segment 0.
 func (engine *Engine) FindChapters(source generation.Source) []generation.Chapter {
-	var chapters []generation.Chapter
-	for index, segment := range source.Segments {
-		if index == 0 || segment.StartMs-source.Segments[chapters[len(chapters)-1].SegmentIndex].StartMs >= 300_000 {
-			chapters = append(chapters, generation.Chapter{Title: segment.Text, SegmentIndex: index})
+	return engine.getDocument(source).listChapters()
+}
+
+// getDocument analyzes source at most once while it is cached, also when requests for it arrive together.
+func (engine *Engine) getDocument(source generation.Source) *document {
+	key := documentKey{itemID: source.ItemID, version: source.Version, contentHash: engine.hashContent(source)}
+	loadDocument, isCached := engine.documents.Get(key)
+	if !isCached {
+		loadDocument = sync.OnceValue(func() *document { return newDocument(source.Transcript) })
+		if concurrentLoad, isFound, _ := engine.documents.PeekOrAdd(key, loadDocument); isFound {
+			loadDocument = concurrentLoad
 		}
 	}
-	return chapters
+	return loadDocument()
+}
+
+func (engine *Engine) hashContent(source generation.Source) uint64 {
+	var hash maphash.Hash
+	hash.SetSeed(engine.hashSeed)
+	maphash.WriteComparable(&hash, [2]string{source.Title, source.Language})
+	for _, segment := range source.Segments {
+		maphash.WriteComparable(&hash, segment)
+	}
+	return hash.Sum64()
 }
