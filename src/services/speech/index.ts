@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/types/store';
 
 import type { CoreServices } from '../core';
-import type { MediaService } from './media/mediaService';
+import { createMediaService, type MediaService } from './media/mediaService';
 import { loadModelService, type ModelService } from './models/modelService';
 
 export type { MediaInfo } from './media/inspectMedia';
@@ -13,14 +13,17 @@ export interface SpeechServices {
 }
 
 export async function createSpeechServices(core: CoreServices): Promise<SpeechServices> {
-  const loadMedia = async (): Promise<MediaService> =>
-    (await import('./media/mediaService')).createMediaService(core.adapters);
+  const models = await loadModelService(core);
   return {
-    media: {
-      inspect: async (uri) => (await loadMedia()).inspect(uri),
-      store: async (uri, info, directory) => (await loadMedia()).store(uri, info, directory),
+    media: createMediaService(core.adapters),
+    models,
+    startSpeechServices() {
+      const { network, appState } = core.adapters;
+      const resumeIfPossible = (): void => {
+        if (network.getState().isOnline && appState.getState().isActive) void models.resumeInterruptedDownloads();
+      };
+      const unsubscribeFunctions = [network.subscribe(resumeIfPossible), appState.subscribe(resumeIfPossible)];
+      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     },
-    models: await loadModelService(core),
-    startSpeechServices: () => () => undefined,
   };
 }

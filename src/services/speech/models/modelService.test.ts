@@ -5,6 +5,7 @@ import { createTestServices } from '@test/createTestServices';
 import { AppError } from '@/lib/appError';
 
 import { suggestQuality } from './modelCatalog';
+import { loadModelService } from './modelService';
 
 const MODEL_CONTENT = new Uint8Array(1000).fill(7);
 const MODEL_SHA256 = createHash('sha256').update(MODEL_CONTENT).digest('hex');
@@ -35,7 +36,7 @@ function interruptNextDownload(files, receivedBytes) {
   });
 }
 
-const relaunch = async (device) => (await createTestServices(device)).services.models;
+const relaunch = (device) => loadModelService(device.services);
 
 it('starts on the bundled model', async () => {
   const { models } = await setUp();
@@ -98,6 +99,17 @@ it('shows an interrupted download as paused after a relaunch', async () => {
   const { balanced } = (await relaunch(device)).store.getState();
 
   expect(balanced).toEqual({ status: 'paused', bytes: 1000, receivedBytes: 400, failure: null });
+});
+
+it('continues an interrupted download when the connection returns', async () => {
+  const { device, files, models, getBalanced } = await setUp();
+  device.services.startSpeechServices();
+  interruptNextDownload(files, 400);
+  await models.download('balanced');
+
+  device.adapters.network.setState({ isOnline: true });
+
+  expect(getBalanced().status).toBe('downloading');
 });
 
 it('counts received bytes towards the space that a resumed download needs', async () => {

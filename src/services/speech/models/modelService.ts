@@ -28,6 +28,8 @@ export interface ModelService {
   refreshSizes(): Promise<void>;
   /** Starts or continues a download. A failure is published in the store, not thrown. */
   download(quality: DownloadableQuality): Promise<void>;
+  /** Continues the downloads that lost their connection since launch, as happens when iOS suspends the app. */
+  resumeInterruptedDownloads(): Promise<void>;
   /** Has no effect for a model that is not installed. */
   activate(quality: Quality): Promise<void>;
   /** Cancels a running download and deletes the model's files. Deleting the active model activates Fast. */
@@ -87,6 +89,14 @@ export async function loadModelService(core: CoreServices): Promise<ModelService
     updateModel(quality, { ...(await readModelState(files, quality, store.getState()[quality].bytes)), failure });
   }
 
+  async function startDownload(quality: DownloadableQuality): Promise<void> {
+    if (downloads.has(quality) || store.getState()[quality].status === 'installed') return;
+    const controller = new AbortController();
+    const completion = runDownload(quality, controller.signal).finally(() => downloads.delete(quality));
+    downloads.set(quality, { controller, completion });
+    await completion;
+  }
+
   async function activate(quality: Quality): Promise<void> {
     if (store.getState()[quality].status !== 'installed') return;
     store.setState({ activeQuality: quality });
@@ -109,12 +119,12 @@ export async function loadModelService(core: CoreServices): Promise<ModelService
       return { quality, uri: quality === 'fast' ? null : files.getUri(getModelPath(quality)) };
     },
     refreshSizes: async () => void (await fetchModelList()),
-    async download(quality) {
-      if (downloads.has(quality) || store.getState()[quality].status === 'installed') return;
-      const controller = new AbortController();
-      const completion = runDownload(quality, controller.signal).finally(() => downloads.delete(quality));
-      downloads.set(quality, { controller, completion });
-      await completion;
+    download: startDownload,
+    async resumeInterruptedDownloads() {
+      const isInterrupted = ({ status, failure }: ModelState): boolean =>
+        status === 'paused' && failure?.code === 'offline';
+      const qualities = DOWNLOADABLE_QUALITIES.filter((quality) => isInterrupted(store.getState()[quality]));
+      await Promise.all(qualities.map(startDownload));
     },
     activate,
     delete: deleteModel,
