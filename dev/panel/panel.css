@@ -8,6 +8,7 @@
     align-items: center;
     justify-content: center;
     gap: 40px;
+    overflow: hidden;
     background: #49443a;
   }
 

@@ -5,6 +5,7 @@ import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { ARTWORK_COLORS, FONT_FAMILY, MEDIA_COLORS, useColors } from '@/theme';
 
 const VIEW_BOX = { width: 300, height: 250 };
+const NOTE_CARD_OUTLINE = 'M10 0H142L168 26V146A10 10 0 0 1 158 156H10A10 10 0 0 1 0 146V10A10 10 0 0 1 10 0Z';
 const NOTE_ROWS = [
   { time: '0:48', lineWidth: 72 },
   { time: '4:12', lineWidth: 54 },
@@ -54,12 +55,8 @@ function NoteCard(): ReactElement {
   const colors = useColors();
   return (
     <G transform="translate(126 76) rotate(4)">
-      <Rect x={1} y={5} width={168} height={156} rx={10} fill={colors.shadow} />
-      <Path
-        d="M10 0H142L168 26V146A10 10 0 0 1 158 156H10A10 10 0 0 1 0 146V10A10 10 0 0 1 10 0Z"
-        fill={colors.surface}
-        stroke={colors.outlineVariant}
-      />
+      <Path d={NOTE_CARD_OUTLINE} transform="translate(1 4)" fill={colors.shadow} />
+      <Path d={NOTE_CARD_OUTLINE} fill={colors.surface} stroke={colors.outlineVariant} />
       <Path d="M142 0L168 26H150A8 8 0 0 1 142 18Z" fill={ARTWORK_COLORS.yellow} />
       <Rect x={11} y={25} width={100} height={11} rx={2} fill={colors.highlight} />
       <Text x={16} y={33} fontFamily={FONT_FAMILY.handwriting} fontSize={23} fill={colors.onSurface}>
