@@ -21,7 +21,7 @@ func (a *App) wireGeneration(context.Context) error {
 		}
 		backend = llmEngine
 	}
-	service := generation.NewService(backend, extractiveEngine, parts)
+	service := generation.NewService(backend, extractiveEngine, parts, a.dependencies.Logger)
 	a.handlers.GenerationHandler = httpapi.NewGenerationHandler(service, a.Items, a.Usage)
 	return nil
 }

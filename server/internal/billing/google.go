@@ -140,7 +140,7 @@ func (s *googleStore) sendRequest(ctx context.Context, method, path, body string
 		// The *url.Error around the cause contains the purchase token, which must stay out of logs.
 		return nil, fmt.Errorf("%w: %w", ErrStoreUnavailable, errors.Unwrap(err))
 	}
-	defer response.Body.Close()
+	defer func() { _ = response.Body.Close() }()
 
 	switch response.StatusCode {
 	case http.StatusOK, http.StatusNoContent:

@@ -103,7 +103,7 @@ func TestEveryReturnedTimeIsStartOfSegment(t *testing.T) {
 			backend = llmEngine
 		}
 
-		times := listReturnedTimes(t, generation.NewService(backend, extractiveEngine, parts), source)
+		times := listReturnedTimes(t, generation.NewService(backend, extractiveEngine, parts, discardLogger), source)
 
 		var startTimes []int
 		for _, segment := range source.Segments {

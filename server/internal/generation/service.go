@@ -22,6 +22,7 @@ type Service struct {
 	backend  Backend
 	fallback Engine
 	parts    PartStore
+	logger   *slog.Logger
 }
 
 // Result is generated content and the engine that wrote it.
@@ -36,8 +37,8 @@ type storedSummary struct {
 }
 
 // NewService returns a Service. fallback is the extractive engine.
-func NewService(backend Backend, fallback Engine, parts PartStore) *Service {
-	return &Service{backend: backend, fallback: fallback, parts: parts}
+func NewService(backend Backend, fallback Engine, parts PartStore, logger *slog.Logger) *Service {
+	return &Service{backend: backend, fallback: fallback, parts: parts, logger: logger}
 }
 
 // Summarize returns the stored summary in languageCode, or writes one. A failed regeneration keeps the stored one.
@@ -120,7 +121,7 @@ func (s *Service) Translate(ctx context.Context, chunks []string, targetLanguage
 	defer cancel()
 	translations, err := s.backend.Translate(ctx, chunks, targetLanguage)
 	if errors.Is(err, ErrEngineUnavailable) {
-		slog.WarnContext(ctx, "generation backend is unavailable for translation", "error", err)
+		s.logger.WarnContext(ctx, "generation backend is unavailable for translation", "error", err)
 		return nil, ErrTranslationUnavailable
 	}
 	return translations, err
@@ -135,7 +136,7 @@ func runWithFallback[Content any](
 	if !errors.Is(err, ErrEngineUnavailable) {
 		return Result[Content]{Engine: service.backend.Name(), Content: content}, err
 	}
-	slog.WarnContext(ctx, "generation backend is unavailable; using the extractive engine", "error", err)
+	service.logger.WarnContext(ctx, "generation backend is unavailable; using the extractive engine", "error", err)
 	content, err = generate(ctx, service.fallback)
 	return Result[Content]{Engine: EngineExtractive, Content: content}, err
 }

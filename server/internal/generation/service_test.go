@@ -3,6 +3,7 @@ package generation_test
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"testing"
 	"testing/synctest"
 	"time"
@@ -50,6 +51,8 @@ func (e *fakeEngine) Translate(ctx context.Context, chunks []string, _ string) (
 	return chunks, e.recordCall(ctx)
 }
 
+var discardLogger = slog.New(slog.DiscardHandler)
+
 var czechSource = generation.Source{
 	ItemID: "item-1", Version: 1,
 	Transcript: transcript.Transcript{Language: "cs", Segments: []transcript.Segment{{StartMs: 400, Text: "Ahoj."}}},
@@ -57,7 +60,7 @@ var czechSource = generation.Source{
 
 func newService() (*generation.Service, *fakeEngine) {
 	backend := &fakeEngine{}
-	return generation.NewService(backend, &fakeEngine{}, &generation.MemoryPartStore{}), backend
+	return generation.NewService(backend, &fakeEngine{}, &generation.MemoryPartStore{}, discardLogger), backend
 }
 
 func requireSummary(t *testing.T, service *generation.Service, languageCode string, shouldRegenerate bool) string {

@@ -92,7 +92,7 @@ func (a *appleAuthorizer) postForm(ctx context.Context, path string, form url.Va
 	if err != nil {
 		return appleResponse{}, fmt.Errorf("%w: %w", ErrProviderUnavailable, err)
 	}
-	defer response.Body.Close()
+	defer func() { _ = response.Body.Close() }()
 
 	// A successful revocation has an empty body, which decodes to io.EOF.
 	var body appleResponse

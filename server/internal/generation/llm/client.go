@@ -29,12 +29,12 @@ type client struct {
 	httpClient *http.Client
 }
 
+// completionRequest has no seed: with a fixed one, a retry would reproduce the same invalid output.
 type completionRequest struct {
 	Model           string         `json:"model"`
 	Messages        []message      `json:"messages"`
 	MaxTokens       int            `json:"max_tokens"`
 	Temperature     float64        `json:"temperature"`
-	Seed            int            `json:"seed"`
 	ReasoningEffort string         `json:"reasoning_effort"`
 	ResponseFormat  responseFormat `json:"response_format"`
 }
@@ -127,7 +127,7 @@ func (c *client) postRequest(ctx context.Context, request completionRequest) (in
 	if err != nil {
 		return 0, completionResponse{}, err
 	}
-	defer httpResponse.Body.Close()
+	defer func() { _ = httpResponse.Body.Close() }()
 
 	var response completionResponse
 	if err := json.NewDecoder(io.LimitReader(httpResponse.Body, maxResponseBytes)).Decode(&response); err != nil {

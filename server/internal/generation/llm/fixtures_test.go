@@ -18,8 +18,8 @@ import (
 
 const (
 	fourHourSegmentCount = 2880
-	englishSentence      = "The warm water makes the coral expel the algae that live inside it, and then the reef turns white."
-	germanSentence       = "Das warme Wasser bringt die Koralle dazu, die Algen abzustoßen, und danach wird das ganze Riff weiß."
+	englishSentence      = "The warm water makes the coral expel the algae that live inside it, and then the whole reef turns white within a few weeks."
+	germanSentence       = "Das warme Wasser bringt die Koralle dazu, die Algen abzustoßen, und danach wird das ganze Riff in wenigen Wochen weiß."
 )
 
 var sharedIndex = extractive.NewEngine()

@@ -40,7 +40,7 @@ func generatePart[Output any](
 	if err != nil {
 		return output, err
 	}
-	key := fmt.Sprintf("llm:%x", sha256.Sum256([]byte(encodeJSON(request))))
+	key := fmt.Sprintf("llm:%x:%d", sha256.Sum256([]byte(encodeJSON(request))), current.variant)
 	if isFound, err := engine.parts.LoadPart(ctx, source, key, &output); isFound || err != nil {
 		return output, err
 	}

@@ -8,7 +8,6 @@ import (
 	"slices"
 	"strings"
 	"unicode"
-	"unicode/utf8"
 
 	"github.com/santhosh-tekuri/jsonschema/v6"
 	textlanguage "golang.org/x/text/language"
@@ -16,8 +15,9 @@ import (
 	"dogear/server/internal/language"
 )
 
-// minDetectionRunes is the length below which language detection is too unreliable to reject output.
-const minDetectionRunes = 40
+// minDetectionBytes is the length below which detection confuses languages of the same script. It counts bytes because
+// fewer characters identify a language such as Chinese or Thai.
+const minDetectionBytes = 120
 
 // decodeOutput extracts the JSON object from completion, validates it against schema and decodes it into output.
 func decodeOutput(completion choice, schema json.RawMessage, output any) error {
@@ -95,7 +95,7 @@ func validateTexts(languageCode string, texts ...string) error {
 
 func detectLanguage(text string) (languageCode string, isReliable bool) {
 	languageCode, isReliable = language.Detect(text)
-	return languageCode, isReliable && utf8.RuneCountInString(text) >= minDetectionRunes
+	return languageCode, isReliable && len(text) >= minDetectionBytes
 }
 
 // removeLatinTerms drops Latin letters from text in another script, where names and technical terms can outnumber the

@@ -1,6 +1,7 @@
 package llm_test
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -90,10 +91,10 @@ func TestLanguageValidation(t *testing.T) {
 		"German for German":        {"de", germanSentence, true},
 		"English for German":       {"de", englishSentence, false},
 		"English for Chinese":      {"zh", englishSentence, false},
-		"too short to detect":      {"de", "Git und GitHub", true},
-		"Chinese with Latin terms": {"zh", "先运行 git commit 和 git push origin main，然后在 GitHub 上创建 pull request。", true},
+		"too short to detect":      {"de", "We try to keep it as simple as possible.", true},
+		"Chinese with Latin terms": {"zh", strings.Repeat("先运行 git commit 和 git push origin main，然后创建 pull request。", 3), true},
 		"Malay, detected as Indonesian": {
-			"ms", "Air yang panas menyebabkan karang mengeluarkan alga yang hidup di dalamnya dan terumbu menjadi putih.", true,
+			"ms", "Air yang panas menyebabkan karang mengeluarkan alga yang hidup di dalamnya dan seluruh terumbu menjadi putih dalam beberapa minggu.", true,
 		},
 	} {
 		t.Run(name, func(t *testing.T) {

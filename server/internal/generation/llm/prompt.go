@@ -21,8 +21,7 @@ var promptTemplates = template.Must(template.New("").Funcs(template.FuncMap{
 
 const (
 	defaultTemperature = 0.2
-	// variedTemperature applies to requests with a seed, which ask for a different result than an earlier one.
-	variedTemperature = 0.7
+	variedTemperature  = 0.7
 )
 
 // task is one prompt and the rules for its output.
@@ -33,7 +32,8 @@ type task[Output any] struct {
 	language string
 	// data holds all transcript and user text. It is sent as JSON in the user message, never in the instructions.
 	data any
-	seed int
+	// variant is non-zero to get a different output than the one stored for the same prompt.
+	variant uint64
 	// validate checks the rules that the schema cannot express.
 	validate func(Output) error
 }
@@ -53,14 +53,13 @@ func (t task[Output]) buildRequest(model string, budget tokenBudget) (completion
 		Messages:        []message{{Role: "system", Content: instructions}, {Role: "user", Content: encodeJSON(t.data)}},
 		MaxTokens:       budget.outputTokens,
 		Temperature:     defaultTemperature,
-		Seed:            t.seed,
 		ReasoningEffort: "none",
 		ResponseFormat: responseFormat{
 			Type:       "json_schema",
 			JSONSchema: namedSchema{Name: t.name, Schema: json.RawMessage(schema)},
 		},
 	}
-	if t.seed != 0 {
+	if t.variant != 0 {
 		request.Temperature = variedTemperature
 	}
 	return request, nil

@@ -3,7 +3,6 @@ package llm
 import (
 	"context"
 	"fmt"
-	"math"
 	"math/rand/v2"
 	"slices"
 	"strings"
@@ -53,7 +52,7 @@ func (e *Engine) CreateQuiz(ctx context.Context, request generation.QuizRequest)
 				name:     "quiz",
 				language: request.Language,
 				data:     quizData{Excerpts: batch},
-				seed:     int(request.Seed % math.MaxInt32),
+				variant:  request.Seed,
 				validate: func(output quizOutput) error { return validateQuiz(output, request.Language) },
 			})
 			if err != nil {

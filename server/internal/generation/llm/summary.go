@@ -46,13 +46,14 @@ type summaryOutput struct {
 	Overview  string            `json:"overview"`
 }
 
+// listKeyPoints returns the key points in order, without repetitions.
 func (o summaryOutput) listKeyPoints() []line {
 	var keyPoints []line
 	for _, sectionKeyPoints := range o.KeyPoints {
 		keyPoints = append(keyPoints, sectionKeyPoints...)
 	}
 	sortLines(keyPoints)
-	return keyPoints
+	return slices.Compact(keyPoints)
 }
 
 // summarizer maps each chapter to notes and reduces the notes to a summary. Notes do not depend on the requested
@@ -191,7 +192,7 @@ func (s summarizer) writeSummary(ctx context.Context, notes []line) (summaryOutp
 		name:     "summary",
 		language: s.request.Language,
 		data:     data,
-		seed:     s.request.Variant,
+		variant:  uint64(s.request.Variant),
 		validate: func(output summaryOutput) error {
 			return validateTexts(s.request.Language, append(listTexts(output.listKeyPoints()), output.Overview)...)
 		},

@@ -14,7 +14,7 @@
 
   <h2>On your phone</h2>
   <p>
-    The app keeps your imported files and videos, transcripts, summaries, quiz scores, chats and settings. It reads only
+    The app keeps your imported files and videos, transcripts, summaries, quiz scores, chats and settings. It imports only
     the files and videos that you pick. The microphone, or the sound of other apps, is used only while live captions are
     running, and that sound is neither saved nor sent.
   </p>

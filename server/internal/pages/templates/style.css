@@ -51,7 +51,7 @@ h2 {
 }
 h1 {
   margin: 0 0 12px;
-  font-size: 2.125rem;
+  font-size: clamp(1.5rem, 8.5vw, 2.125rem);
 }
 h1 span {
   background: linear-gradient(transparent 58%, var(--highlight) 58% 92%, transparent 92%);
@@ -88,8 +88,8 @@ dd + dt {
 }
 footer {
   display: flex;
+  flex-wrap: wrap;
   justify-content: center;
-  gap: 12px;
   margin-top: 20px;
 }
 footer a {

@@ -21,7 +21,7 @@ type schema struct {
 // BuildValidOutput returns JSON that satisfies the request's schema. Arrays have their maximum length and spread their
 // citations over the permitted segments. Strings are distinct numbers, which belong to no language.
 func (r Request) BuildValidOutput() string {
-	builder := outputBuilder{stringCount: r.Seed % 1000 * 1000}
+	var builder outputBuilder
 	output, _ := json.Marshal(builder.buildValue(r.ResponseFormat.JSONSchema.Schema, 0))
 	return string(output)
 }

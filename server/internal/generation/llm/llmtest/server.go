@@ -19,7 +19,6 @@ type Request struct {
 	Model           string  `json:"model"`
 	MaxTokens       int     `json:"max_tokens"`
 	Temperature     float64 `json:"temperature"`
-	Seed            int     `json:"seed"`
 	ReasoningEffort string  `json:"reasoning_effort"`
 	Messages        []struct {
 		Role    string `json:"role"`
