@@ -18,6 +18,7 @@ var (
 
 // Limits bound all the connections of one Guard together.
 type Limits struct {
+	// MaxBytes counts bytes as received, before any decompression.
 	MaxBytes int64
 	Timeout  time.Duration
 }
@@ -31,6 +32,7 @@ type Guard struct {
 	cancel         context.CancelCauseFunc
 	policy         Policy
 	proxyURL       string
+	proxyTransport *http.Transport
 	remainingBytes atomic.Int64
 	hasBlocked     atomic.Bool
 }
@@ -46,8 +48,8 @@ func Run(ctx context.Context, policy Policy, limits Limits, operation func(conte
 
 	guard := &Guard{ctx: ctx, cancel: cancel, policy: policy}
 	guard.remainingBytes.Store(limits.MaxBytes)
-	// Compression is off so that the proxy relays bodies unchanged and the byte limit counts what Client returns.
-	guard.Client = &http.Client{Transport: &http.Transport{DialContext: guard.dial, DisableCompression: true}}
+	guard.Client = &http.Client{Transport: &http.Transport{DialContext: guard.dial}}
+	guard.proxyTransport = &http.Transport{DialContext: guard.dial, DisableCompression: true}
 	if err := guard.startProxy(); err != nil {
 		return err
 	}

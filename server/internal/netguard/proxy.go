@@ -42,7 +42,7 @@ func (g *Guard) handleProxyRequest(writer http.ResponseWriter, request *http.Req
 		// A proxy request already has an absolute URL. Redirects return to the client, which asks again.
 		proxy := httputil.ReverseProxy{
 			Rewrite:   func(proxied *httputil.ProxyRequest) { proxied.Out.URL.RawQuery = request.URL.RawQuery },
-			Transport: g.Client.Transport,
+			Transport: g.proxyTransport,
 			ErrorLog:  log.New(io.Discard, "", 0),
 		}
 		proxy.ServeHTTP(writer, request)

@@ -24,7 +24,8 @@ const (
 	maxOverrunShare    = 0.1
 	overrunToleranceMs = 5000
 
-	languageSampleSegmentCount = 200
+	passageCount     = 15
+	minPassageLength = 200
 )
 
 // Reasons that subtitles cannot replace speech recognition.
@@ -83,11 +84,7 @@ func fitToDuration(segments []transcript.Segment, durationMs int) ([]transcript.
 
 // confirmLanguage rejects text whose label is wrong. A language that Detect does not know is taken on trust.
 func confirmLanguage(segments []transcript.Segment, spokenLanguage string) (string, error) {
-	var sample []string
-	for index := 0; index < len(segments); index += len(segments)/languageSampleSegmentCount + 1 {
-		sample = append(sample, segments[index].Text)
-	}
-	detected, isReliable := language.Detect(strings.Join(sample, " "))
+	detected, isReliable := detectLanguage(segments)
 	switch {
 	case spokenLanguage == "" && isReliable:
 		return detected, nil
@@ -98,4 +95,28 @@ func confirmLanguage(segments []transcript.Segment, spokenLanguage string) (stri
 	default:
 		return spokenLanguage, nil
 	}
+}
+
+// detectLanguage takes a vote of passages from the whole track. Detect's own confidence is low for most long texts.
+func detectLanguage(segments []transcript.Segment) (code string, isReliable bool) {
+	passages := []string{""}
+	for _, segment := range segments {
+		if len(passages[len(passages)-1]) >= minPassageLength {
+			passages = append(passages, "")
+		}
+		passages[len(passages)-1] += segment.Text + " "
+	}
+	if len(passages) < 3 {
+		return language.Detect(strings.Join(passages, ""))
+	}
+	voteCounts, totalCount := map[string]int{}, 0
+	for index := 0; index < len(passages); index += len(passages)/passageCount + 1 {
+		vote, _ := language.Detect(passages[index])
+		voteCounts[vote]++
+		totalCount++
+		if voteCounts[vote] > voteCounts[code] {
+			code = vote
+		}
+	}
+	return code, code != "" && 3*voteCounts[code] >= 2*totalCount
 }

@@ -31,6 +31,15 @@ func TestTrackWithoutLabelGetsLanguageOfItsText(t *testing.T) {
 	assert.Equal(t, "de", built.Language)
 }
 
+func TestQuotationInAnotherLanguageIsAccepted(t *testing.T) {
+	content := strings.Replace(linktest.BuildSubtitles(linktest.EnglishText, 100), linktest.EnglishText, linktest.GermanText, 10)
+
+	built, err := BuildTranscript([]byte(content), "", 100)
+
+	require.NoError(t, err)
+	assert.Equal(t, "en", built.Language)
+}
+
 func TestLanguageUnknownToDetectorKeepsItsLabel(t *testing.T) {
 	czechText := "Voda je každý rok teplejší, a proto korály postupně ztrácejí svou barvu."
 

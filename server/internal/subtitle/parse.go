@@ -34,7 +34,7 @@ var sourceRepairs = []struct {
 	replacement string
 }{
 	// A CRLF that spans two of its reads counts as two line breaks.
-	{regexp.MustCompile(`\r+\n?`), "\n"},
+	{regexp.MustCompile(`\r*\n|\r`), "\n"},
 	// YouTube starts a cue with a line of one space, which astisub takes for the end of the cue.
 	{regexp.MustCompile(`(-->.*\n)[ \t]+\n`), "$1"},
 	{regexp.MustCompile(`(?i)<br */?>`), " "},

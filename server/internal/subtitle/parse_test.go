@@ -35,12 +35,12 @@ func formatTime(milliseconds int) string {
 	return time.UnixMilli(int64(milliseconds)).UTC().Format("15:04:05.000")
 }
 
-// buildVTT returns consecutive cues of two seconds.
+// buildVTT returns numbered, consecutive cues of two seconds.
 func buildVTT(texts ...string) string {
 	var content strings.Builder
 	content.WriteString("WEBVTT\n")
 	for index, text := range texts {
-		fmt.Fprintf(&content, "\n%s --> %s\n%s\n", formatTime(index*2000), formatTime(index*2000+2000), text)
+		fmt.Fprintf(&content, "\n%d\n%s --> %s\n%s\n", index+1, formatTime(index*2000), formatTime(index*2000+2000), text)
 	}
 	return content.String()
 }

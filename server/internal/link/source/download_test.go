@@ -2,7 +2,9 @@ package source
 
 import (
 	"bytes"
+	"compress/gzip"
 	"io"
+	"net/http"
 	"os"
 	"path/filepath"
 	"testing"
@@ -102,6 +104,22 @@ func TestFetchSubtitlesTakesSpokenLanguage(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, "de", subtitles.Language)
 	assert.Equal(t, "1. "+linktest.GermanText, subtitles.Segments[0].Text)
+}
+
+func TestFetchSubtitlesReadsTrackStoredAsGzip(t *testing.T) {
+	site, fetcher := startSite(t)
+	trackURL := site.Handle("/en.vtt", func(writer http.ResponseWriter, _ *http.Request) {
+		writer.Header().Set("Content-Encoding", "gzip")
+		compressor := gzip.NewWriter(writer)
+		_, _ = io.WriteString(compressor, linktest.BuildSubtitles(linktest.EnglishText, 20))
+		_ = compressor.Close()
+	})
+	media := Media{DurationSec: 20, Tracks: []subtitle.Track{{Language: "en", URL: trackURL}}}
+
+	subtitles, err := fetcher.FetchSubtitles(t.Context(), media, "")
+
+	require.NoError(t, err)
+	assert.Len(t, subtitles.Segments, 10)
 }
 
 func TestFetchSubtitlesRejectsTrackThatEndsEarly(t *testing.T) {

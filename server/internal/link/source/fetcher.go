@@ -125,7 +125,7 @@ func (f *Fetcher) fetchResource(ctx context.Context, resourceURL string, headers
 		if response.StatusCode != http.StatusOK {
 			return newUnavailableError(ReasonUnreachable, "HTTP status "+response.Status)
 		}
-		if body, err = io.ReadAll(response.Body); err != nil {
+		if body, err = io.ReadAll(http.MaxBytesReader(nil, response.Body, maxResourceBytes)); err != nil {
 			return newUnavailableError(ReasonUnreachable, err.Error())
 		}
 		return nil

@@ -51,6 +51,10 @@ func (i info) isPlaylist() bool {
 	return i.Type == "playlist" || i.Type == "multi_video"
 }
 
+func (i info) isHLS() bool {
+	return strings.HasPrefix(i.Protocol, "m3u8")
+}
+
 // isSingleFile is false for the segmented formats, HLS and DASH.
 func (i info) isSingleFile() bool {
 	return i.Protocol == "http" || i.Protocol == "https"

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"os"
 	"path/filepath"
-	"strings"
 
 	"dogear/server/internal/netguard"
 	"dogear/server/internal/subtitle"
@@ -68,7 +67,8 @@ func (f *Fetcher) resolveInDirectory(ctx context.Context, directory, linkURL str
 	}
 
 	audio := audioProperties{duration: entry.Duration}
-	if audio.duration <= 0 {
+	// yt-dlp can state the duration of a bare playlist, but does not check what its segments name.
+	if audio.duration <= 0 || entry.isHLS() && entry.ExtractorKey == "Generic" {
 		if audio, err = f.measureAudio(ctx, directory, mediaURL, entry); err != nil {
 			return Media{}, err
 		}
@@ -93,7 +93,7 @@ func getEntryURL(entry info, title string) (string, error) {
 // measureAudio finds the duration of media whose site states none, with as little downloading as its format allows.
 func (f *Fetcher) measureAudio(ctx context.Context, directory, mediaURL string, entry info) (audioProperties, error) {
 	switch {
-	case strings.HasPrefix(entry.Protocol, "m3u8"):
+	case entry.isHLS():
 		playlist, err := f.fetchResource(ctx, entry.URL, entry.Headers)
 		if err != nil {
 			return audioProperties{}, err
