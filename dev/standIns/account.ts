@@ -2,45 +2,37 @@ import { createFakeAccountAdapters, createFakeIdentityProvider } from '@test/fak
 import type { FakeStoreBilling, FakeStoreState } from '@test/fakes/storeBilling';
 import type { AccountAdapters, StoreBilling } from '@/types/adapters/account';
 
-import type { PreviewEnvironment } from '../previewEnvironment';
+import { waitUntilReleased, type PreviewEnvironment } from '../previewEnvironment';
+import { FakeAd } from './accountAd';
 
 const STORE_ACCOUNT_KEY = 'preview-store-account';
 
 /**
- * Options: `identityEmail`; `purchaseOutcome` (purchased, pending, cancelled, failed); `isStoreUnavailable`;
- * `isStorePaused`, which delays plans and purchases while it is true. Changing `purchaseOutcome` from pending to
- * purchased approves the payment.
+ * Options: `identityEmail`, `hasFakeAd`, `isStoreUnavailable`, `isStoreHeld` and `purchaseOutcome` (purchased,
+ * pending, cancelled or failed). Changing `purchaseOutcome` from pending to purchased approves the payment.
  */
-export function createPreviewAccountAdapters({ options }: PreviewEnvironment): AccountAdapters {
+export function createPreviewAccountAdapters(environment: PreviewEnvironment): AccountAdapters {
+  const { options } = environment;
   const adapters = createFakeAccountAdapters();
   const provider = createFakeIdentityProvider(() => String(options.getState().identityEmail ?? 'user@example.org'));
   return {
     ...adapters,
-    get identityProviders() {
-      return options.getState().platform === 'ios' ? { apple: provider, google: provider } : { google: provider };
-    },
-    storeBilling: connectStoreBilling(adapters.storeBilling, options),
+    identityProviders:
+      options.getState().platform === 'ios' ? { apple: provider, google: provider } : { google: provider },
+    storeBilling: connectStoreBilling(adapters.storeBilling, environment),
+    AdContent: options.getState().hasFakeAd ? FakeAd : null,
   };
 }
 
-function connectStoreBilling(billing: FakeStoreBilling, options: PreviewEnvironment['options']): StoreBilling {
+function connectStoreBilling(billing: FakeStoreBilling, environment: PreviewEnvironment): StoreBilling {
+  const { options } = environment;
+
   function applyOptions(): void {
     const { isStoreUnavailable, purchaseOutcome = 'purchased' } = options.getState();
     billing.state.setState({
       isAvailable: !isStoreUnavailable,
       purchaseOutcome: purchaseOutcome as FakeStoreState['purchaseOutcome'],
     });
-  }
-
-  async function waitUntilResumed(): Promise<void> {
-    while (options.getState().isStorePaused) {
-      await new Promise<void>((resolve) => {
-        const unsubscribe = options.subscribe(() => {
-          unsubscribe();
-          resolve();
-        });
-      });
-    }
   }
 
   billing.state.setState(JSON.parse(localStorage.getItem(STORE_ACCOUNT_KEY) ?? '{}'));
@@ -54,7 +46,8 @@ function connectStoreBilling(billing: FakeStoreBilling, options: PreviewEnvironm
 
   return {
     ...billing,
-    getPlans: () => waitUntilResumed().then(billing.getPlans),
-    purchase: (planId, userId) => waitUntilResumed().then(() => billing.purchase(planId, userId)),
+    getPlans: () => waitUntilReleased(environment, 'isStoreHeld').then(billing.getPlans),
+    purchase: (planId, userId) =>
+      waitUntilReleased(environment, 'isStoreHeld').then(() => billing.purchase(planId, userId)),
   };
 }

@@ -53,11 +53,5 @@ export function useLinkSignIn(token: string): UseQueryResult<SignInOutcome> {
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { auth, captions } = useServices();
-  return useMutation({
-    async mutationFn() {
-      await captions.stop();
-      await auth.signOut();
-    },
-  });
+  return useMutation({ mutationFn: useServices().auth.signOut });
 }

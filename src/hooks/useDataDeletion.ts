@@ -18,10 +18,3 @@ export function useAccountDeletionStatus(): AccountDeletionStatus | null {
   if (deletions.some(({ kind }) => kind === 'account')) return 'pending';
   return isDeleted ? 'deleted' : null;
 }
-
-export function usePendingItemDeletionCount(): number {
-  return useStore(
-    useServices().pendingDeletions.store,
-    ({ deletions }) => deletions.filter(({ kind }) => kind === 'item').length,
-  );
-}

@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '@/types/store';
 
-import type { CaptionServices } from '../captions';
 import type { CoreServices } from '../core';
 import type { LibraryServices } from '../library';
 import type { SpeechServices } from '../speech';
@@ -22,11 +21,11 @@ export interface DataDeletion {
   deleteAll(): Promise<void>;
 }
 
-type Dependencies = CoreServices & AccountServices & SpeechServices & LibraryServices & CaptionServices;
+type Dependencies = CoreServices & AccountServices & SpeechServices & LibraryServices;
 
 /** Before it resolves, it completes a deletion that a kill interrupted. */
 export async function createDataDeletion(dependencies: Dependencies): Promise<DataDeletion> {
-  const { adapters, captions, library, models, pendingDeletions, records, session, settings, usage } = dependencies;
+  const { adapters, library, models, pendingDeletions, records, session, settings, usage } = dependencies;
   const markers = records.openTable('dataDeletion', z.object({ isRequestStored: z.boolean() }));
   const store = createStore<{ isDeleted: boolean }>(() => ({ isDeleted: false }));
   session.store.subscribe(({ user }) => user && store.setState({ isDeleted: false }));
@@ -43,7 +42,6 @@ export async function createDataDeletion(dependencies: Dependencies): Promise<Da
 
   async function wipeDevice(): Promise<void> {
     await storeServerRequest();
-    await captions.stop();
     await library.deleteAllItems();
     await Promise.all([models.deleteAll(), usage.clear(), adapters.files.clearCache()]);
     const keys = await adapters.keyValueStore.getAllKeys();

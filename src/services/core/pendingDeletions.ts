@@ -37,9 +37,10 @@ export interface PendingDeletions {
   store: ReadonlyStore<PendingDeletionsState>;
   /** The deletion belongs to the signed-in user. */
   add(deletion: PendingDeletion, token: string | null): Promise<void>;
-  /** Tries every deletion. Rejects with the first failure; each failed deletion stays stored. */
-  sendAll(): Promise<void>;
-  /** Never rejects, and sends nothing for `RETRY_DELAY_MS` after a failure, so that other calls are not delayed. */
+  /**
+   * Tries each deletion and never rejects. A failed one stays stored. For `RETRY_DELAY_MS` after a failure nothing is
+   * sent, so that the calls that wait for this function are not delayed again.
+   */
   sendDue(): Promise<void>;
   /** Deletes the account of `session` if its deletion is pending. Returns whether it was. */
   completeAccountDeletion(session: Session): Promise<boolean>;
@@ -131,15 +132,18 @@ export async function loadPendingDeletions(dependencies: Dependencies): Promise<
     await removeRecord(record);
   }
 
-  async function sendRecords(): Promise<void> {
-    const errors: unknown[] = [];
+  async function sendDueRecords(): Promise<void> {
+    if (Date.now() < retryAt) return;
     for (const record of recordsById.values()) {
-      await sendDeletion(record).catch((error: unknown) => errors.push(error));
-      if (hasErrorCode(errors.at(-1), 'offline', 'timeout')) break;
+      try {
+        await sendDeletion(record);
+      } catch (error) {
+        if (hasErrorCode(error, 'offline')) return;
+        adapters.logError(`The deletion of ${record.kind} ${record.id} failed.`, error);
+        retryAt = Date.now() + RETRY_DELAY_MS;
+        if (hasErrorCode(error, 'timeout')) return;
+      }
     }
-    if (errors.length === 0) return;
-    if (!hasErrorCode(errors[0], 'offline')) retryAt = Date.now() + RETRY_DELAY_MS;
-    throw errors[0];
   }
 
   return {
@@ -149,14 +153,9 @@ export async function loadPendingDeletions(dependencies: Dependencies): Promise<
       const owner = { ownerId: session.getUserId(), isOwnerGuest: user?.isGuest === true };
       if (token !== null) await adapters.secureStore.setValue(getTokenKey(deletion), token);
       await putRecord({ ...deletion, ...owner, tokenExpiresAt: expiresAt, isTokenRejected: false });
+      retryAt = 0;
     },
-    sendAll: () => enqueue(sendRecords),
-    sendDue: () =>
-      enqueue(async () => {
-        if (Date.now() >= retryAt) await sendRecords();
-      }).catch((error: unknown) => {
-        if (!hasErrorCode(error, 'offline')) adapters.logError('A pending deletion failed.', error);
-      }),
+    sendDue: () => enqueue(sendDueRecords),
     completeAccountDeletion: ({ user, token }) =>
       enqueue(async () => {
         const record = recordsById.get(user.id);
