@@ -17,7 +17,6 @@ export interface NoteReader<Value extends Note> {
 export interface NoteRepository<Value extends Note> extends NoteReader<Value> {
   /** Replaces the note with the same ID. Does nothing when the item has been deleted. */
   put(note: Value): Promise<void>;
-  delete(note: Value): Promise<void>;
   deleteByItem(itemId: string): Promise<void>;
 }
 
@@ -27,7 +26,6 @@ export function createNoteRepository<Value extends Note>(
 ): NoteRepository<Value> {
   const store = createStore<{ notesByItemId: Record<string, Value[] | undefined> }>(() => ({ notesByItemId: {} }));
   const enqueue = createSerialQueue();
-  const getRecordId = (note: Note): string => `${note.itemId}:${note.id}`;
 
   function publishNotes(itemId: string, notes: Value[]): Value[] {
     notes.sort((first, second) => first.createdAt - second.createdAt);
@@ -39,23 +37,15 @@ export function createNoteRepository<Value extends Note>(
     return store.getState().notesByItemId[itemId] ?? publishNotes(itemId, await table.list(`${itemId}:`));
   }
 
-  async function listOtherNotes(note: Note): Promise<Value[]> {
-    return (await loadNotes(note.itemId)).filter(({ id }) => id !== note.id);
-  }
-
   return {
     store,
     list: (itemId) => enqueue(() => loadNotes(itemId)),
     put: (note) =>
       enqueue(async () => {
         if (!items.get(note.itemId)) return;
-        await table.put(getRecordId(note), note);
-        publishNotes(note.itemId, [...(await listOtherNotes(note)), note]);
-      }),
-    delete: (note) =>
-      enqueue(async () => {
-        await table.delete(getRecordId(note));
-        publishNotes(note.itemId, await listOtherNotes(note));
+        await table.put(`${note.itemId}:${note.id}`, note);
+        const otherNotes = (await loadNotes(note.itemId)).filter(({ id }) => id !== note.id);
+        publishNotes(note.itemId, [...otherNotes, note]);
       }),
     deleteByItem: (itemId) =>
       enqueue(async () => {

@@ -10,16 +10,20 @@ interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
   text: string;
   /** Sorted and not overlapping. */
   ranges: readonly TextRange[];
+  /** This range stands out from the others. */
+  currentRangeIndex?: number;
 }
 
-export function HighlightedText({ text, ranges, ...textProps }: HighlightedTextProps): ReactElement {
+export function HighlightedText({ text, ranges, currentRangeIndex, ...textProps }: HighlightedTextProps): ReactElement {
   const colors = useColors();
+  const matchStyle = { backgroundColor: colors.highlight, color: colors.onSurface };
+  const currentStyle = { backgroundColor: colors.primary, color: colors.onPrimary };
   return (
     <AppText {...textProps}>
       {ranges.map(({ start, end }, index) => (
         <Fragment key={start}>
           {text.slice(ranges[index - 1]?.end ?? 0, start)}
-          <Text testID="search-match" style={{ backgroundColor: colors.highlight, color: colors.onSurface }}>
+          <Text testID="search-match" style={index === currentRangeIndex ? currentStyle : matchStyle}>
             {text.slice(start, end)}
           </Text>
         </Fragment>

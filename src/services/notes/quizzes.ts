@@ -10,7 +10,6 @@ export interface QuizService extends NoteReader<Quiz> {
   retake(quiz: Quiz): Promise<Quiz>;
   /** Stores the answer at once, so that the quiz can be resumed. The last answer sets the score. */
   answerQuestion(quiz: Quiz, questionIndex: number, chosenIndex: number): Promise<void>;
-  delete(quiz: Quiz): Promise<void>;
 }
 
 export function createQuizService(
@@ -35,7 +34,6 @@ export function createQuizService(
   return {
     store: repository.store,
     list: repository.list,
-    delete: repository.delete,
     async create(itemId, count, lang) {
       const { result } = await transcriptSync.runGeneration(itemId, () => api.createQuiz(itemId, { count, lang }));
       return insertQuiz(itemId, lang, result.questions);

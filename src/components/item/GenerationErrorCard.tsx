@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorCard } from '@/components/ui/ErrorCard';
+import { useItemScreen } from '@/hooks/useItemScreen';
+import { useOpenPaywall } from '@/hooks/useOpenPaywall';
+import { getChargeMinutes } from '@/lib/time';
+import type { Failure } from '@/types/errors';
+import { getLanguageName } from '@/types/language';
+
+interface GenerationErrorCardProps {
+  failure: Failure;
+  message?: string;
+  onRetry(): void;
+  /** Offered with the spoken language when translation is unavailable. */
+  onSelectLang?(lang: string): void;
+}
+
+/** A failed summary, quiz or answer, with the next steps that its cause allows. */
+export function GenerationErrorCard({
+  failure,
+  message,
+  onRetry,
+  onSelectLang,
+}: GenerationErrorCardProps): ReactElement {
+  const { t } = useTranslation('item');
+  const { durationSec, sourceLang } = useItemScreen().item;
+  const openPaywall = useOpenPaywall();
+  return (
+    <ErrorCard failure={failure} message={message} onRetry={onRetry}>
+      {failure.code === 'translation_unavailable' && sourceLang !== null && onSelectLang && (
+        <Button
+          variant="secondary"
+          label={t('failure.useSpokenLang', { language: getLanguageName(sourceLang) })}
+          onPress={() => onSelectLang(sourceLang)}
+        />
+      )}
+      {failure.code === 'minutes_exhausted' && (
+        <Button
+          variant="secondary"
+          label={t('failure.seePro')}
+          onPress={() => openPaywall({ kind: 'minutes', requiredMinutes: getChargeMinutes(durationSec) }, onRetry)}
+        />
+      )}
+    </ErrorCard>
+  );
+}

@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Menu } from 'react-native-paper';
+
+import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { useDeleteItem } from '@/hooks/useDeleteItem';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useCancelProcessing, useOpenUrl, useRenameItem } from '@/hooks/useItemActions';
+import { useItemScreen } from '@/hooks/useItemScreen';
+import { useOpenPaywall } from '@/hooks/useOpenPaywall';
+import { useUsage } from '@/hooks/useUsage';
+import { playHaptic } from '@/lib/haptics';
+import { getChargeMinutes } from '@/lib/time';
+import { getSourceUrlAtTime } from '@/services/notes/timestampUrl';
+import { RADIUS, SPACING, useColors, type ColorRole } from '@/theme';
+import { isProcessing, MAX_TITLE_LENGTH } from '@/types/item';
+
+import { TextEditSheet } from './TextEditSheet';
+import { TranscribeAgainSheet } from './TranscribeAgainSheet';
+
+export function ItemMenu(): ReactElement {
+  const { t } = useTranslation(['item', 'common']);
+  const { item, playback } = useItemScreen();
+  const colors = useColors();
+  const [openView, setOpenView] = useState<'menu' | 'rename' | 'transcribeAgain' | null>(null);
+  const closeView = (): void => setOpenView(null);
+  const renameItem = useRenameItem(item.id);
+  const openUrl = useOpenUrl();
+  const cancelProcessing = useCancelProcessing();
+  const deleteItem = useDeleteItem();
+  const goBack = useGoBack();
+  const openPaywall = useOpenPaywall();
+  const isPro = useIsPro();
+  const { minutesLeft } = useUsage();
+  const { sourceUrl } = item;
+
+  function openSource(url: string): void {
+    playback.pause();
+    openUrl.mutate(getSourceUrlAtTime(url, playback.store.getState().positionMs));
+  }
+
+  function confirmTranscribeAgain(): void {
+    const requiredMinutes = getChargeMinutes(item.durationSec);
+    const openConfirmation = (): void => setOpenView('transcribeAgain');
+    if (isPro || requiredMinutes <= minutesLeft) openConfirmation();
+    else openPaywall({ kind: 'minutes', requiredMinutes }, openConfirmation);
+  }
+
+  function deleteAndLeave(): void {
+    playHaptic('deletion');
+    goBack();
+    deleteItem(item.id);
+  }
+
+  function renderAction(icon: IconName, title: string, runAction: () => void, color?: ColorRole): ReactElement {
+    const closeAndRun = (): void => {
+      closeView();
+      runAction();
+    };
+    return <ListRow icon={icon} title={title} color={color} trailingIcon={null} onPress={closeAndRun} />;
+  }
+
+  return (
+    <>
+      <Menu
+        visible={openView === 'menu'}
+        onDismiss={closeView}
+        anchorPosition="bottom"
+        overlayAccessibilityLabel={t('common:close')}
+        anchor={<IconButton icon="ellipsis-horizontal" label={t('menu.open')} onPress={() => setOpenView('menu')} />}
+        contentStyle={[styles.menu, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+      >
+        {renderAction('create-outline', t('menu.rename'), () => setOpenView('rename'))}
+        {sourceUrl !== null && renderAction('open-outline', t('menu.openSource'), () => openSource(sourceUrl))}
+        {isProcessing(item) &&
+          renderAction('stop-circle-outline', t('menu.cancel'), () => cancelProcessing.mutate(item.id))}
+        {!isProcessing(item) &&
+          item.transcriptVersion > 0 &&
+          renderAction('refresh-outline', t('menu.transcribeAgain'), confirmTranscribeAgain)}
+        {renderAction('trash-outline', t('common:delete'), deleteAndLeave, 'error')}
+      </Menu>
+      {openView === 'rename' && (
+        <TextEditSheet
+          title={t('menu.rename')}
+          label={t('edit.titleLabel')}
+          initialText={item.title}
+          maxLength={MAX_TITLE_LENGTH}
+          onSave={renameItem.mutateAsync}
+          onClose={closeView}
+        />
+      )}
+      {openView === 'transcribeAgain' && <TranscribeAgainSheet item={item} onClose={closeView} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    width: 264,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+});

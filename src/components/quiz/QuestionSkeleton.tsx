@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Tape } from '@/components/ui/Tape';
+import { SPACING } from '@/theme';
+
+const OPTION_WIDTHS = ['55%', '40%', '65%', '45%'] as const;
+
+export function QuestionSkeleton({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation('quiz');
+  return (
+    <>
+      <Card role="status" style={styles.prompt}>
+        <Tape />
+        <AppText variant="heading" color="onSurfaceVariant">
+          {t('setup.writing', { total: count })}
+        </AppText>
+        <Skeleton height={16} />
+        <Skeleton height={16} width="60%" />
+      </Card>
+      {OPTION_WIDTHS.map((width) => (
+        <Card key={width} style={styles.option}>
+          <Skeleton width={28} height={28} />
+          <Skeleton width={width} />
+        </Card>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: SPACING.md, marginTop: SPACING.sm, paddingVertical: SPACING.xl },
+  option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { DirectionStyles } from '@/components/item/directionStyles';
+import { AppText } from '@/components/ui/AppText';
+import { HighlightedText } from '@/components/ui/HighlightedText';
+import { PressableView } from '@/components/ui/PressableView';
+import { formatTimestamp } from '@/lib/time';
+import type { Highlight } from '@/services/notes/transcriptSearch';
+import { SPACING, TOUCH_TARGET_SIZE, useColors } from '@/theme';
+import type { Segment } from '@/types/item';
+
+const TIME_CHARACTER_WIDTH = 7;
+
+interface SegmentRowProps {
+  segment: Segment;
+  isActive: boolean;
+  highlights: Highlight[];
+  /** The current match of the search. */
+  matchIndex: number | null;
+  /** The character count of the transcript's longest timestamp. */
+  timeLength: number;
+  direction: DirectionStyles;
+  onPress(segment: Segment): void;
+  onEdit?(segment: Segment): void;
+}
+
+export function SegmentRow({
+  segment,
+  isActive,
+  highlights,
+  matchIndex,
+  timeLength,
+  direction,
+  onPress,
+  onEdit,
+}: SegmentRowProps): ReactElement {
+  const { t } = useTranslation('item');
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const editSegment = onEdit && (() => onEdit(segment));
+
+  return (
+    <PressableView
+      aria-current={isActive}
+      accessibilityActions={editSegment && [{ name: 'longpress', label: t('transcript.edit') }]}
+      onAccessibilityAction={editSegment}
+      onPress={() => onPress(segment)}
+      onLongPress={editSegment}
+      style={[styles.row, direction.row, isActive && { backgroundColor: colors.primaryContainer }]}
+    >
+      <AppText
+        variant="label"
+        color={isActive ? 'primary' : 'onSurfaceVariant'}
+        style={[styles.time, { minWidth: timeLength * TIME_CHARACTER_WIDTH * fontScale }]}
+      >
+        {formatTimestamp(segment.startMs)}
+      </AppText>
+      <View style={styles.texts}>
+        <HighlightedText
+          variant="reading"
+          text={segment.text}
+          ranges={highlights}
+          currentRangeIndex={highlights.findIndex((highlight) => highlight.matchIndex === matchIndex)}
+          style={direction.text}
+        />
+        {segment.originalText !== null && (
+          <AppText variant="label" color="onSurfaceVariant">
+            {t('transcript.edited')}
+          </AppText>
+        )}
+      </View>
+    </PressableView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET_SIZE, gap: SPACING.md, padding: 10, borderRadius: 11 },
+  time: { lineHeight: 24 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { keepPreviousData, useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { buildSearchIndex, searchTranscript, type SearchResult } from '@/services/notes/transcriptSearch';
+import type { Segment } from '@/types/item';
+
+import { useServices } from './useServices';
+
+/** Returns undefined until the first read. It updates as segments are transcribed or edited. */
+export function useTranscript(itemId: string): Segment[] | undefined {
+  const { segments } = useServices();
+  const revision = useStore(segments.store, (state) => state.revisionsByItemId[itemId] ?? 0);
+  return useQuery({
+    queryKey: ['segments', itemId, revision],
+    queryFn: () => segments.list(itemId),
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
+    throwOnError: true,
+  }).data;
+}
+
+export function useEditSegment(itemId: string, segmentId: number): UseMutationResult<void, Error, string> {
+  const { editSegment } = useServices();
+  return useMutation({ mutationFn: (text) => editSegment(itemId, segmentId, text) });
+}
+
+/** Returns null for a blank query. */
+export function useTranscriptSearch(segments: Segment[], query: string): SearchResult | null {
+  const isSearching = query.trim() !== '';
+  // The index is built at the first keystroke, so that opening a transcript does not pay for it.
+  const index = useMemo(
+    () => (isSearching ? buildSearchIndex(segments.map(({ text }) => text)) : null),
+    [segments, isSearching],
+  );
+  return useMemo(() => index && searchTranscript(index, query), [index, query]);
+}
