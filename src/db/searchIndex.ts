@@ -32,7 +32,9 @@ export async function rebuildSearchDocument(connection: SqlConnection, itemId: s
   let offset = 0;
   let previousText = '';
   for (const { id, text } of rows) {
-    const part = getSeparator(previousText, text) + foldQuery(text);
+    const foldedText = foldQuery(text);
+    if (foldedText === '') continue;
+    const part = getSeparator(previousText, text) + foldedText;
     offsetsById[id] = offset;
     searchText += part;
     offset += Array.from(part).length;

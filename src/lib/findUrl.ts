@@ -1,17 +1,20 @@
-/** Whitespace, quotes and CJK punctuation end a URL. */
-const URL_CHARACTER = '[^\\s<>"“”«»\\u3000-\\u303f\\uff01-\\uff20]';
-const URL_WITH_SCHEME = new RegExp(`https?://[\\p{L}\\p{N}[]${URL_CHARACTER}*`, 'iu');
-const URL_WITHOUT_SCHEME = new RegExp(
-  `(?:^|[\\s(<"“«])((?:[\\p{L}\\p{N}-]+\\.)+\\p{L}{2,}(?::\\d+)?(?:[/?]${URL_CHARACTER}*)?)[.,!)>"”»]*(?=\\s|$)`,
-  'u',
-);
+/** Whitespace, invisible formatting characters, quotes and CJK punctuation end a URL. */
+const WORD_SEPARATOR = /[\s\p{Cf}<>"“”«»\u3000-\u303f\uff01-\uff20]+/u;
+const URL_WITH_SCHEME = /https?:\/\/[\p{L}\p{N}[].*/iu;
+const URL_WITHOUT_SCHEME = /^(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}(?::\d+)?(?:[/?].*)?$/u;
 
 /** Returns the first http(s) URL in pasted or shared text. A URL without a scheme gets `https://`. */
 export function findUrl(text: string): string | null {
-  const url = URL_WITH_SCHEME.exec(text)?.[0];
+  const words = text.split(WORD_SEPARATOR);
+  const url = words.map((word) => URL_WITH_SCHEME.exec(word)?.[0]).find(Boolean);
   if (url) return trimPunctuation(url).replace(/^https?/i, (scheme) => scheme.toLowerCase());
-  const urlWithoutScheme = URL_WITHOUT_SCHEME.exec(text)?.[1];
-  return urlWithoutScheme ? `https://${trimPunctuation(urlWithoutScheme)}` : null;
+
+  const candidates = words
+    .map((word) => trimPunctuation(word.replace(/^\(/, '')))
+    .filter((word) => URL_WITHOUT_SCHEME.test(word));
+  // Two sentences without a space between them look like a host, so a candidate with a path is preferred.
+  const candidate = candidates.find((word) => word.includes('/')) ?? candidates[0];
+  return candidate ? `https://${candidate}` : null;
 }
 
 /** Returns the host for display, without `www.` and the port. */

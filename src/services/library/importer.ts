@@ -51,9 +51,19 @@ export function createImporter(dependencies: LibraryDependencies, enqueueFileTas
       return { sourceUrl: preview.url, mediaPath: null, mimeType: LINK_MIME_TYPE, thumbnailPath: null };
     }
     const { mediaPath, mimeType } = await media.store(preview.uri, preview.info, getItemDirectory(itemId));
-    if (preview.thumbnailUri === null) return { sourceUrl: null, mediaPath, mimeType, thumbnailPath: null };
-    await adapters.files.copyFile(preview.thumbnailUri, getThumbnailPath(itemId));
-    return { sourceUrl: null, mediaPath, mimeType, thumbnailPath: getThumbnailPath(itemId) };
+    return { sourceUrl: null, mediaPath, mimeType, thumbnailPath: await storeThumbnail(itemId, preview.thumbnailUri) };
+  }
+
+  /** A thumbnail is optional, so a failure is only logged. */
+  async function storeThumbnail(itemId: string, thumbnailUri: string | null): Promise<string | null> {
+    if (thumbnailUri === null) return null;
+    try {
+      await adapters.files.copyFile(thumbnailUri, getThumbnailPath(itemId));
+      return getThumbnailPath(itemId);
+    } catch (error) {
+      adapters.logError(`The thumbnail of item ${itemId} was not stored.`, error);
+      return null;
+    }
   }
 
   async function insertItem(itemId: string, preview: ImportPreview, requestedLang: string | null): Promise<void> {

@@ -4,7 +4,7 @@ import type { Item } from '@/types/item';
 
 import type { CoreServices } from '../core';
 import { getItemDirectory, getThumbnailPath } from './itemFiles';
-import { requestLinkItem, type ServerItem } from './linkStatus';
+import { watchLinkItem, type ServerItem } from './linkStatus';
 
 export const LINK_MIME_TYPE = 'audio/mp4';
 
@@ -18,20 +18,19 @@ function toLinkError({ id, status, audioStatus, errorCode, errorReason }: Server
   return new AppError(errorCode ?? 'link_unavailable', message, { reason: errorReason });
 }
 
+function isResolved({ status }: ServerItem): boolean {
+  return status !== 'queued' && status !== 'fetching';
+}
+
 /** Returns the server's item as soon as its subtitles or its audio can be downloaded. */
 export async function resolveLink(core: CoreServices, item: Item, signal: AbortSignal): Promise<ServerItem> {
-  const isResolved = ({ status }: ServerItem): boolean => status !== 'queued' && status !== 'fetching';
-  const serverItem = await requestLinkItem(core, toLinkRequest(item), isResolved, signal);
+  const serverItem = await watchLinkItem(core, toLinkRequest(item), signal, (waitFor) => waitFor(isResolved));
   if (serverItem.status === 'failed') throw toLinkError(serverItem);
   return serverItem;
 }
 
 /** A thumbnail is optional, so a failure is only logged. */
-export async function downloadThumbnail(
-  core: CoreServices,
-  serverItem: ServerItem,
-  signal: AbortSignal,
-): Promise<void> {
+async function downloadThumbnail(core: CoreServices, serverItem: ServerItem, signal: AbortSignal): Promise<void> {
   const { id, hasThumbnail } = serverItem;
   if (!hasThumbnail || core.items.get(id)?.thumbnailPath !== null) return;
   try {
@@ -50,10 +49,11 @@ export async function downloadAudio(
   onProgress: (fraction: number) => void,
   signal: AbortSignal,
 ): Promise<void> {
-  const isSettled = ({ status, audioStatus }: ServerItem): boolean => status === 'failed' || audioStatus !== 'pending';
-  const serverItem = await requestLinkItem(core, toLinkRequest(item), isSettled, signal);
+  const serverItem = await watchLinkItem(core, toLinkRequest(item), signal, async (waitFor) => {
+    await downloadThumbnail(core, await waitFor(isResolved), signal);
+    return waitFor(({ status, audioStatus }) => status === 'failed' || audioStatus !== 'pending');
+  });
   if (serverItem.audioStatus !== 'available') throw toLinkError(serverItem);
-  await downloadThumbnail(core, serverItem, signal);
   const path = `${getItemDirectory(item.id)}/media.m4a`;
   await core.downloadFromApi(`/items/${item.id}/audio`, {
     path,

@@ -21,16 +21,19 @@ interface WatchState {
   isPollDue: boolean;
 }
 
+/** Returns the first state of the server's item, from the current one on, that satisfies `predicate`. */
+export type WaitForServerItem = (predicate: (serverItem: ServerItem) => boolean) => Promise<ServerItem>;
+
 /**
- * Asks the server to fetch a link, which is idempotent, and returns the first state of the item that satisfies
- * `predicate`. States arrive over the WebSocket, and by polling while the socket delivers none.
+ * Asks the server to fetch a link, which is idempotent, and follows the item while `task` runs. States arrive over the
+ * WebSocket, and by polling while the socket delivers none.
  */
-export async function requestLinkItem(
+export async function watchLinkItem<Result>(
   { api, adapters, session }: CoreServices,
   request: ApiSchemas['LinkItemRequest'],
-  predicate: (serverItem: ServerItem) => boolean,
   signal: AbortSignal,
-): Promise<ServerItem> {
+  task: (waitForServerItem: WaitForServerItem) => Promise<Result>,
+): Promise<Result> {
   const store = createStore<WatchState>(() => ({ serverItem: null, isSocketDelivering: false, isPollDue: false }));
   const socketUrl = `${adapters.server.baseUrl.replace(/^http/, 'ws')}/events`;
   const closeSocket = adapters.server.openSocket(socketUrl, ['bearer', session.store.getState().token ?? ''], {
@@ -55,24 +58,27 @@ export async function requestLinkItem(
     return serverItem;
   }
 
-  try {
-    let serverItem = await api.createLinkItem(request);
+  async function followItem(serverItem: ServerItem, predicate: (item: ServerItem) => boolean): Promise<ServerItem> {
+    let latestItem = serverItem;
+    let delayMs = FIRST_POLL_DELAY_MS;
     let failureCount = 0;
-    for (
-      let delayMs = FIRST_POLL_DELAY_MS;
-      !predicate(serverItem);
-      delayMs = Math.min(delayMs * 2, MAX_POLL_DELAY_MS)
-    ) {
+    while (!predicate(latestItem)) {
       try {
-        serverItem = (await waitForEvent(delayMs)) ?? (await api.getItem(request.id));
+        latestItem = (await waitForEvent(delayMs)) ?? (await api.getItem(request.id));
         failureCount = 0;
       } catch (error) {
         failureCount += 1;
         const isTransient = hasErrorCode(error, 'offline', 'timeout', 'service_unavailable', 'rate_limited');
         if (!isTransient || failureCount > MAX_POLL_FAILURE_COUNT) throw error;
       }
+      delayMs = Math.min(delayMs * 2, MAX_POLL_DELAY_MS);
     }
-    return serverItem;
+    return latestItem;
+  }
+
+  try {
+    let currentItem = await api.createLinkItem(request);
+    return await task(async (predicate) => (currentItem = await followItem(currentItem, predicate)));
   } finally {
     closeSocket();
   }

@@ -4,7 +4,7 @@ import { needsTranscript, type Item } from '@/types/item';
 import type { ItemCharges } from './charges';
 import type { LibraryDependencies } from './dependencies';
 import { getMediaUri, transcribeOnDevice } from './deviceTranscription';
-import { downloadAudio, downloadThumbnail, resolveLink } from './linkMedia';
+import { downloadAudio, resolveLink } from './linkMedia';
 import type { MediaDownloads } from './mediaDownloads';
 import type { ProgressTracker } from './progress';
 import { createTranscriptionQueue } from './transcriptionQueue';
@@ -32,7 +32,6 @@ export function createStepRunner(
     await items.update(itemId, { status: 'fetching' });
     const serverItem = await resolveLink(dependencies, getItem(itemId), signal);
     await items.update(itemId, { durationSec: serverItem.durationSec });
-    await downloadThumbnail(dependencies, serverItem, signal);
     throwIfAborted(signal);
     if (serverItem.hasSubtitles && !getItem(itemId).isTranscribingAgain) return takeSubtitles(itemId);
     await downloadAudio(dependencies, getItem(itemId), progress.startStep(itemId, 0), signal);
