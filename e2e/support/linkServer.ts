@@ -6,6 +6,9 @@ import { join } from 'node:path';
 
 import sirv from 'sirv';
 
+import { formatTimestamp } from '@/lib/time';
+import type { TimedText } from '@/types/item';
+
 import { getLinkPort } from './environment';
 import { test as baseTest } from './fixtures';
 
@@ -13,7 +16,6 @@ import { test as baseTest } from './fixtures';
 type ServeFiles = (files: Record<string, string | Uint8Array>) => string;
 
 export const test = baseTest.extend<{ serveFiles: ServeFiles }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   serveFiles: async ({}, use, { parallelIndex }) => {
     const root = mkdtempSync(join(tmpdir(), 'dogear-link-'));
     const port = getLinkPort(parallelIndex);
@@ -34,4 +36,11 @@ export const test = baseTest.extend<{ serveFiles: ServeFiles }>({
 export function createVideoPage(title: string, mediaName: string, subtitleName?: string): string {
   const track = subtitleName ? `<track kind="subtitles" srclang="en" src="${subtitleName}">` : '';
   return `<!doctype html><html lang="en"><title>${title}</title><video><source src="${mediaName}">${track}</video>`;
+}
+
+/** Times are truncated to whole seconds. */
+export function createSubtitles(cues: TimedText[]): string {
+  const formatTime = (positionMs: number): string => `${formatTimestamp(positionMs).padStart(5, '0')}.000`;
+  const blocks = cues.map(({ startMs, endMs, text }) => `${formatTime(startMs)} --> ${formatTime(endMs)}\n${text}\n`);
+  return ['WEBVTT\n', ...blocks].join('\n');
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ItemCaption } from '@/components/library/ItemCaption';
+import { QualityHint } from '@/components/models/QualityHint';
 import { AppText } from '@/components/ui/AppText';
 import { LanguagePickerSheet } from '@/components/ui/LanguagePickerSheet';
 import { ListCard } from '@/components/ui/ListCard';
@@ -50,6 +51,7 @@ export function PreviewCard({ preview, requestedLang, onChangeLang }: PreviewCar
         />
         <ChargeSummary preview={preview} />
       </ListCard>
+      <QualityHint lang={requestedLang} />
       {isPickerOpen && (
         <LanguagePickerSheet
           title={t('language.title')}

@@ -41,6 +41,15 @@ export function PhotoPickerScreen(): ReactElement {
       );
     }
     if (videos === null) return <VideoGridSkeleton label={t('photos.loading')} style={styles.grid} />;
+    if (videos.length === 0) {
+      return (
+        <ScrollView contentContainerStyle={[styles.message, styles.centered]}>
+          <EmptyState icon="videocam-outline" title={t('photos.emptyTitle')} message={t('photos.emptyMessage')}>
+            <Button variant="text" label={t('photos.back')} onPress={goBack} />
+          </EmptyState>
+        </ScrollView>
+      );
+    }
     return (
       <FlashList
         data={videos}
@@ -55,19 +64,6 @@ export function PhotoPickerScreen(): ReactElement {
         )}
         onEndReached={loadMore}
         contentContainerStyle={styles.grid}
-        ListHeaderComponentStyle={styles.header}
-        ListHeaderComponent={
-          access === 'limited' ? (
-            <NoticeCard tone="warning" icon="eye-outline" message={t('photos.limited')}>
-              <Button isCompact variant="secondary" label={t('photos.selectMore')} onPress={selectMore} />
-            </NoticeCard>
-          ) : null
-        }
-        ListEmptyComponent={
-          <EmptyState icon="videocam-outline" title={t('photos.emptyTitle')} message={t('photos.emptyMessage')}>
-            <Button variant="text" label={t('photos.back')} onPress={goBack} />
-          </EmptyState>
-        }
       />
     );
   }
@@ -75,6 +71,13 @@ export function PhotoPickerScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('photos.title')} />
+      {access === 'limited' && (
+        <View style={[styles.message, styles.notice]}>
+          <NoticeCard tone="warning" icon="eye-outline" message={t('photos.limited')}>
+            <Button isCompact variant="secondary" label={t('photos.selectMore')} onPress={selectMore} />
+          </NoticeCard>
+        </View>
+      )}
       <View style={styles.content}>{renderContent()}</View>
       <CloudDownloadCard selection={selection} />
     </Screen>
@@ -86,5 +89,5 @@ const styles = StyleSheet.create({
   message: { paddingHorizontal: SCREEN_MARGIN },
   centered: { flexGrow: 1, justifyContent: 'center' },
   grid: { paddingHorizontal: SCREEN_MARGIN - TILE_PADDING, paddingBottom: SCREEN_MARGIN },
-  header: { paddingHorizontal: TILE_PADDING, paddingBottom: SPACING.sm },
+  notice: { paddingBottom: SPACING.sm },
 });
