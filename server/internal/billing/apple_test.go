@@ -118,3 +118,9 @@ func TestAppleTestNotificationHasNoPurchase(t *testing.T) {
 	require.NoError(t, err)
 	assert.False(t, hasPurchase)
 }
+
+func TestNewStoresRejectsUnknownAppleEnvironment(t *testing.T) {
+	_, err := NewStores(Config{AppleEnvironments: []string{"Production", " sandbox"}})
+
+	assert.ErrorContains(t, err, "APPLE_ENVIRONMENTS")
+}

@@ -4,6 +4,7 @@ package billing
 import (
 	"context"
 	"errors"
+	"fmt"
 	"time"
 )
 
@@ -74,6 +75,11 @@ type Stores struct {
 
 // NewStores returns the production clients and opens no connection.
 func NewStores(config Config) (Stores, error) {
+	for _, environment := range config.AppleEnvironments {
+		if environment != "Production" && environment != "Sandbox" {
+			return Stores{}, fmt.Errorf("APPLE_ENVIRONMENTS has %q; expected Production or Sandbox", environment)
+		}
+	}
 	google, err := newGoogleStore(config, googleAPIURL)
 	if err != nil {
 		return Stores{}, err

@@ -68,6 +68,9 @@ func (s *Service) Summarize(
 		if err != nil {
 			return TimedSummary{}, err
 		}
+		if len(summary.KeyPoints) == 0 {
+			return TimedSummary{}, fmt.Errorf("%w: it has no sentence to summarize", ErrTranscriptTooShort)
+		}
 		return ResolveSummary(source, summary)
 	})
 	if err != nil {

@@ -35,7 +35,8 @@ func (e *fakeEngine) recordCall(ctx context.Context) error {
 func (e *fakeEngine) Name() generation.EngineName { return generation.EngineLLM }
 
 func (e *fakeEngine) Summarize(ctx context.Context, request generation.SummaryRequest) (generation.Summary, error) {
-	return generation.Summary{Overview: fmt.Sprint(request.Language, " variant ", request.Variant)}, e.recordCall(ctx)
+	overview := fmt.Sprint(request.Language, " variant ", request.Variant)
+	return generation.Summary{Overview: overview, KeyPoints: []generation.KeyPoint{{Text: overview}}}, e.recordCall(ctx)
 }
 
 func (e *fakeEngine) CreateQuiz(ctx context.Context, request generation.QuizRequest) ([]generation.Question, error) {

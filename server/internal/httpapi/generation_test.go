@@ -152,6 +152,13 @@ func TestGenerationDeadlineIsReportedAsTimeout(t *testing.T) {
 	f.translate().RequireError(http.StatusGatewayTimeout, api.ErrorCodeTimeout)
 }
 
+func TestTranscriptWithoutWordsIsTooShortToSummarize(t *testing.T) {
+	f := newGenerationFixture(t)
+	f.itemID = f.client.CreateItem(apptest.NewTranscript("."))
+
+	f.summarize("en").RequireError(http.StatusUnprocessableEntity, api.ErrorCodeTranscriptTooShort)
+}
+
 func TestUnknownSummaryLanguageIsRefused(t *testing.T) {
 	newGenerationFixture(t).summarize("xx").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }
