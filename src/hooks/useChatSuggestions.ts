@@ -22,8 +22,12 @@ export function useChatSuggestions(): ChatSuggestion[] {
   // Without a template in the spoken language, a chapter's keywords are the question.
   if (lng === undefined) return topics.map((topic) => ({ topic, question: topic }));
   const overviewQuestion = t('suggestions.overview', { lng });
+  // A chapter's title is a keyword phrase, or a question that the speaker asks.
   return [
     { topic: overviewQuestion, question: overviewQuestion },
-    ...topics.map((topic) => ({ topic, question: t('suggestions.topic', { lng, topic }) })),
+    ...topics.map((topic) => ({
+      topic,
+      question: topic.endsWith('?') ? topic : t('suggestions.topic', { lng, topic }),
+    })),
   ];
 }

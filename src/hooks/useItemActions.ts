@@ -40,11 +40,6 @@ export function useMediaUri({ mediaPath, isMediaPending }: Item): string | null 
   return mediaPath === null ? null : data;
 }
 
-export function useThumbnailUri({ thumbnailPath }: Item): string | null {
-  const { files } = useServices().adapters;
-  return thumbnailPath === null ? null : files.getUri(thumbnailPath);
-}
-
 export function useRenameItem(itemId: string): Mutation<string> {
   const { items } = useServices();
   return useMutation({ mutationFn: (title) => items.update(itemId, { title }) });
@@ -52,10 +47,6 @@ export function useRenameItem(itemId: string): Mutation<string> {
 
 export function useTranscribeAgain(): Mutation<string> {
   return useMutation({ mutationFn: useServices().pipeline.transcribeAgain });
-}
-
-export function useCancelProcessing(): Mutation<string> {
-  return useReportedMutation(useServices().pipeline.cancel);
 }
 
 export function useDownloadMedia(): Mutation<string> {

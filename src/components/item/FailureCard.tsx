@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorCard } from '@/components/ui/ErrorCard';
+import { useCancelItem } from '@/hooks/useCancelItem';
 import { useFailureText } from '@/hooks/useFailureText';
-import { useCancelProcessing } from '@/hooks/useItemActions';
 import { useRetryItem } from '@/hooks/useRetryItem';
 import type { Item } from '@/types/item';
 
@@ -14,7 +14,7 @@ export function FailureCard({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('item');
   const router = useRouter();
   const retryItem = useRetryItem();
-  const cancelProcessing = useCancelProcessing();
+  const cancelItem = useCancelItem();
   const failure = item.failure ?? { code: 'unexpected' };
   const generalMessage = useFailureText()(failure).message;
 
@@ -33,7 +33,7 @@ export function FailureCard({ item }: { item: Item }): ReactElement {
   return (
     <ErrorCard failure={failure} message={getMessage()} onRetry={() => retryItem(item.id)}>
       {item.isTranscribingAgain && (
-        <Button variant="secondary" label={t('failure.keepOld')} onPress={() => cancelProcessing.mutate(item.id)} />
+        <Button variant="secondary" label={t('failure.keepOld')} onPress={() => cancelItem(item.id)} />
       )}
       {!item.isTranscribingAgain && canImportInstead && (
         <Button

@@ -6,10 +6,11 @@ import { Menu } from 'react-native-paper';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { useCancelItem } from '@/hooks/useCancelItem';
 import { useDeleteItem } from '@/hooks/useDeleteItem';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsPro } from '@/hooks/useIsPro';
-import { useCancelProcessing, useOpenUrl, useRenameItem } from '@/hooks/useItemActions';
+import { useOpenUrl, useRenameItem } from '@/hooks/useItemActions';
 import { useItemScreen } from '@/hooks/useItemScreen';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useUsage } from '@/hooks/useUsage';
@@ -30,7 +31,7 @@ export function ItemMenu(): ReactElement {
   const closeView = (): void => setOpenView(null);
   const renameItem = useRenameItem(item.id);
   const openUrl = useOpenUrl();
-  const cancelProcessing = useCancelProcessing();
+  const cancelItem = useCancelItem();
   const deleteItem = useDeleteItem();
   const goBack = useGoBack();
   const openPaywall = useOpenPaywall();
@@ -64,25 +65,33 @@ export function ItemMenu(): ReactElement {
     return <ListRow icon={icon} title={title} color={color} trailingIcon={null} onPress={closeAndRun} />;
   }
 
+  const menuButton = (
+    <IconButton icon="ellipsis-horizontal" label={t('menu.open')} onPress={() => setOpenView('menu')} />
+  );
+
+  // Paper's Menu moves the focus to its anchor when it mounts closed, so it is mounted only while open.
   return (
     <>
-      <Menu
-        visible={openView === 'menu'}
-        onDismiss={closeView}
-        anchorPosition="bottom"
-        overlayAccessibilityLabel={t('common:close')}
-        anchor={<IconButton icon="ellipsis-horizontal" label={t('menu.open')} onPress={() => setOpenView('menu')} />}
-        contentStyle={[styles.menu, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
-      >
-        {renderAction('create-outline', t('menu.rename'), () => setOpenView('rename'))}
-        {sourceUrl !== null && renderAction('open-outline', t('menu.openSource'), () => openSource(sourceUrl))}
-        {isProcessing(item) &&
-          renderAction('stop-circle-outline', t('menu.cancel'), () => cancelProcessing.mutate(item.id))}
-        {!isProcessing(item) &&
-          item.transcriptVersion > 0 &&
-          renderAction('refresh-outline', t('menu.transcribeAgain'), confirmTranscribeAgain)}
-        {renderAction('trash-outline', t('common:delete'), deleteAndLeave, 'error')}
-      </Menu>
+      {openView === 'menu' ? (
+        <Menu
+          visible
+          onDismiss={closeView}
+          anchorPosition="bottom"
+          overlayAccessibilityLabel={t('common:close')}
+          anchor={menuButton}
+          contentStyle={[styles.menu, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+        >
+          {renderAction('create-outline', t('menu.rename'), () => setOpenView('rename'))}
+          {sourceUrl !== null && renderAction('open-outline', t('menu.openSource'), () => openSource(sourceUrl))}
+          {isProcessing(item) && renderAction('stop-circle-outline', t('menu.cancel'), () => cancelItem(item.id))}
+          {!isProcessing(item) &&
+            item.transcriptVersion > 0 &&
+            renderAction('refresh-outline', t('menu.transcribeAgain'), confirmTranscribeAgain)}
+          {renderAction('trash-outline', t('common:delete'), deleteAndLeave, 'error')}
+        </Menu>
+      ) : (
+        menuButton
+      )}
       {openView === 'rename' && (
         <TextEditSheet
           title={t('menu.rename')}

@@ -13,7 +13,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useActiveTab, useItemScreen } from '@/hooks/useItemScreen';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { ITEM_TABS, type ItemTab } from '@/stores/itemViewStore';
-import { SCREEN_MARGIN } from '@/theme';
+import { SCREEN_MARGIN, SPACING } from '@/theme';
 
 interface ItemTabsProps {
   /** From the route. Either one opens the transcript. */
@@ -73,5 +73,5 @@ export function ItemTabs({ startMs, initialQuery = '' }: ItemTabsProps): ReactEl
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   hidden: { display: 'none' },
-  tabs: { paddingHorizontal: SCREEN_MARGIN },
+  tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

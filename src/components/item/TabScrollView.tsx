@@ -18,5 +18,5 @@ export function TabScrollView({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { WaveformArtwork } from '@/components/ui/WaveformArtwork';
-import { useThumbnailUri } from '@/hooks/useItemActions';
+import { useThumbnailUri } from '@/hooks/useThumbnailUri';
 import type { Item } from '@/types/item';
 
 export function Artwork({ item }: { item: Item }): ReactElement {
   const uri = useThumbnailUri(item);
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       {uri ? <Image alt="" source={{ uri }} style={styles.image} /> : <WaveformArtwork seed={item.id} />}
     </View>
   );

@@ -10,7 +10,7 @@ import { useCardStyle } from '@/components/ui/Card';
 import { useMediaUri } from '@/hooks/useItemActions';
 import { useItemScreen, usePlaybackState } from '@/hooks/useItemScreen';
 import { useMediaDownloadFraction } from '@/hooks/useMediaDownloadFraction';
-import { MEDIA_COLORS, MOTION_DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
+import { MEDIA_COLORS, MOTION_DURATION_MS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 import { isProcessing, needsTranscript } from '@/types/item';
 
 import { Artwork } from './Artwork';
@@ -20,7 +20,8 @@ import { MissingMediaNotice } from './MissingMediaNotice';
 import { PlayerOverlay } from './PlayerOverlay';
 
 const ASPECT_RATIO = 16 / 9;
-const MAX_WINDOW_HEIGHT_SHARE = 0.26;
+/** On a phone of the usual proportions, this makes the full-size picture 16:9. */
+const WINDOW_HEIGHT_SHARE = 0.233;
 export const MAX_PLAYER_HEIGHT = 240;
 
 /** The item's one player, as a full-size picture or a compact bar. */
@@ -29,7 +30,7 @@ export function Player(): ReactElement | null {
   const { item, viewStore } = useItemScreen();
   const videoRef = useRef<VideoView>(null);
   const cardStyle = useCardStyle();
-  const window = useWindowDimensions();
+  const windowHeight = useWindowDimensions().height;
   const uri = useMediaUri(item);
   const downloadFraction = useMediaDownloadFraction(item.id);
   const isUnplayable = usePlaybackState((state) => state.status === 'error');
@@ -47,11 +48,7 @@ export function Player(): ReactElement | null {
     : t('player.preparing');
   const pendingText = isPending ? downloadText : null;
 
-  const fullHeight = Math.min(
-    (window.width - 2 * SCREEN_MARGIN) / ASPECT_RATIO,
-    window.height * MAX_WINDOW_HEIGHT_SHARE,
-    MAX_PLAYER_HEIGHT,
-  );
+  const fullHeight = Math.min(windowHeight * WINDOW_HEIGHT_SHARE, MAX_PLAYER_HEIGHT);
   const heightStyle = useAnimatedStyle(() => ({
     height: withTiming(isCompact ? TOUCH_TARGET_SIZE : fullHeight, { duration: MOTION_DURATION_MS.short }),
   }));

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/ui/AppText';
-import { useColors, type ColorRole } from '@/theme';
+import { getToneColors, type Tone } from '@/components/ui/StatusChip';
+import { FONT_FAMILY, useColors } from '@/theme';
 
 const BLANK = '_____';
 
@@ -12,12 +13,13 @@ interface PromptTextProps extends Omit<AppTextProps, 'children'> {
   prompt: string;
   /** Fills the blank. */
   answer: string | undefined;
-  answerColor: ColorRole;
+  tone: Tone;
 }
 
-export function PromptText({ prompt, answer, answerColor, ...textProps }: PromptTextProps): ReactElement {
+export function PromptText({ prompt, answer, tone, ...textProps }: PromptTextProps): ReactElement {
   const { t } = useTranslation('quiz');
   const colors = useColors();
+  const { content, background } = getToneColors(tone);
   const parts = prompt.split(BLANK);
   return (
     <AppText
@@ -27,7 +29,7 @@ export function PromptText({ prompt, answer, answerColor, ...textProps }: Prompt
       {parts.map((part, index) => (
         <Fragment key={index}>
           {index > 0 && (
-            <Text style={[{ color: colors[answerColor] }, answer !== undefined && styles.answer]}>
+            <Text style={[styles.blank, { color: colors[content], backgroundColor: colors[background] }]}>
               {answer ?? BLANK}
             </Text>
           )}
@@ -38,4 +40,4 @@ export function PromptText({ prompt, answer, answerColor, ...textProps }: Prompt
   );
 }
 
-const styles = StyleSheet.create({ answer: { textDecorationLine: 'underline' } });
+const styles = StyleSheet.create({ blank: { fontFamily: FONT_FAMILY.semibold } });

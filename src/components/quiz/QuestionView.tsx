@@ -77,7 +77,7 @@ export function QuestionView({ quiz, question, questionIndex, onClose }: Questio
           variant={question.prompt.length > MAX_LARGE_PROMPT_LENGTH ? 'readingStrong' : 'title'}
           prompt={question.prompt}
           answer={chosenIndex === null ? undefined : question.options[chosenIndex]}
-          answerColor="primary"
+          tone="primary"
           style={direction.text}
         />
         <IconButton

@@ -97,7 +97,7 @@ function ReviewRow({ question, direction }: { question: Question; direction: Dir
         />
       </View>
       <View style={styles.reviewTexts}>
-        <PromptText prompt={prompt} answer={options[correctIndex]} answerColor="success" style={direction.text} />
+        <PromptText prompt={prompt} answer={options[correctIndex]} tone="success" style={direction.text} />
         <View style={[styles.answerRow, direction.row]}>
           <View style={styles.answers}>
             <AppText variant="captionStrong" color="success" style={direction.text}>

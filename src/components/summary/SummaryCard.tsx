@@ -99,7 +99,7 @@ function SummarySection({ heading, note, entries, variant, direction }: SummaryS
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, marginTop: SPACING.xs, paddingTop: SPACING.xl },
+  card: { gap: SPACING.md, marginTop: SPACING.sm, paddingTop: SPACING.xl },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

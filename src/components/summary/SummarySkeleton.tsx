@@ -36,7 +36,7 @@ export function SummarySkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, marginTop: SPACING.xs, paddingTop: SPACING.xl },
+  card: { gap: SPACING.md, marginTop: SPACING.sm, paddingTop: SPACING.xl },
   keyPoint: { flexDirection: 'row', gap: 10 },
   lines: { flex: 1, gap: SPACING.sm },
 });

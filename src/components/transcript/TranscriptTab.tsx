@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
   toolbar: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },

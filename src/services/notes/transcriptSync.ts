@@ -73,7 +73,9 @@ export function createTranscriptSync({ api, items, segments, usage }: CoreServic
     } else if (hasErrorCode(error, 'not_found')) {
       await items.update(itemId, { uploadedTranscriptVersion: 0 });
     } else if (hasErrorCode(error, 'charge_required')) {
-      await usage.charge({ itemId, minutes: getChargeMinutes(requireItem(itemId).durationSec), attempt: 1 });
+      // `chargeAttempt` numbers the next transcription, so the current transcript belongs to the one before it.
+      const { durationSec, chargeAttempt } = requireItem(itemId);
+      await usage.charge({ itemId, minutes: getChargeMinutes(durationSec), attempt: Math.max(1, chargeAttempt - 1) });
     } else {
       throw error;
     }
