@@ -18,8 +18,11 @@ export function AdBanner(): ReactElement | null {
   if (useIsPro()) return null;
 
   return (
-    <View testID="ad-banner" style={[styles.banner, { backgroundColor: colors.surfaceVariant }]}>
-      <View style={[styles.badge, { backgroundColor: colors.surface }]}>
+    <View
+      testID="ad-banner"
+      style={[styles.banner, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+    >
+      <View style={[styles.badge, { backgroundColor: colors.surfaceVariant }]}>
         <AppText variant="label" color="onSurfaceVariant">
           {t('ad.badge')}
         </AppText>
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingLeft: SCREEN_MARGIN,
     paddingRight: 6,
+    borderTopWidth: 1,
   },
   badge: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADIUS.chip },
   content: { flex: 1 },

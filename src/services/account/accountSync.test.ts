@@ -4,6 +4,7 @@ let stopServices;
 
 /** Returns once the synchronization at launch has ended. */
 async function launch(previousLaunch) {
+  await runPendingWork();
   const device = await createTestServices(previousLaunch);
   stopServices = device.services.startAccountServices();
   await runPendingWork();
