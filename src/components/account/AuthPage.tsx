@@ -38,7 +38,7 @@ export function AuthPage({ title, message, children }: AuthPageProps): ReactElem
         <View style={styles.introduction}>
           {height >= MIN_HEIGHT_WITH_ILLUSTRATION && <EnvelopeIllustration />}
           <HighlightedHeading isCentered>{title}</HighlightedHeading>
-          <AppText aria-live="polite" color="onSurfaceVariant" align="center">
+          <AppText aria-live="polite" color="onSurfaceVariant" align="center" style={styles.message}>
             {message}
           </AppText>
         </View>
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
   back: { marginLeft: SPACING.sm, marginTop: SPACING.xs },
   content: { gap: SPACING.md, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
   introduction: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
+  message: { maxWidth: 300 },
 });

@@ -9,7 +9,7 @@ export function EnvelopeIllustration(): ReactElement {
   return (
     <Svg aria-hidden width={176} height={148} viewBox="0 0 176 148">
       <G transform="rotate(-4 88 80)">
-        <Path d="M22 62L82 16Q88 12 94 16L154 62V120H22Z" fill={ARTWORK_COLORS.brand} />
+        <Path d="M22 62L88 22L154 62V120H22Z" fill={ARTWORK_COLORS.brand} />
         <Path d="M48 20H110L134 44V116H42V26Q42 20 48 20Z" fill={ARTWORK_COLORS.paper} stroke={colors.outlineVariant} />
         <Path d="M110 20L134 44H116Q110 44 110 38Z" fill={ARTWORK_COLORS.yellow} />
         <Rect x={54} y={36} width={42} height={6} rx={3} fill={ARTWORK_COLORS.mint} />

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { HighlightedHeading } from '@/components/ui/HighlightedHeading';
 import { SPACING } from '@/theme';
 
-const MIN_HEIGHT_WITH_LOGO = 760;
+const MIN_HEIGHT_WITH_LOGO = 820;
 
 interface PaywallHeaderProps {
   title: string;

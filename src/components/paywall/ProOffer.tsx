@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LegalLinks } from '@/components/account/LegalLinks';
 import { AppText } from '@/components/ui/AppText';
@@ -16,7 +16,10 @@ import type { PlanId } from '@/types/adapters/account';
 import { BenefitList } from './BenefitList';
 import { BillingNotice } from './BillingNotice';
 import { PaywallHeader } from './PaywallHeader';
+import { PaywallToolbar } from './PaywallToolbar';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
+
+const MIN_HEIGHT_WITH_BENEFITS_FIRST = 700;
 
 export function ProOffer({ trigger }: { trigger: PaywallTrigger }): ReactElement {
   const { t } = useTranslation(['paywall', 'common']);
@@ -27,6 +30,9 @@ export function ProOffer({ trigger }: { trigger: PaywallTrigger }): ReactElement
   const [chosenPlanId, setChosenPlanId] = useState<PlanId | null>(null);
 
   const selectedPlan = plans.data?.find(({ id }) => id === chosenPlanId) ?? plans.data?.[0];
+  // On a short screen the prices come first, so that they show without scrolling.
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_WITH_BENEFITS_FIRST;
+  const benefits = <BenefitList triggerKind={trigger.kind} />;
   const isBusy = purchase.isPending || restore.isPending;
   const action = restore.submittedAt > purchase.submittedAt ? 'restore' : 'purchase';
   const result = action === 'restore' ? restore : purchase;
@@ -36,57 +42,58 @@ export function ProOffer({ trigger }: { trigger: PaywallTrigger }): ReactElement
   };
 
   return (
-    <ScrollView ref={scrollView} contentContainerStyle={styles.content} onContentSizeChange={scrollToNotice}>
-      <TriggerHeader trigger={trigger} />
-      <BenefitList triggerKind={trigger.kind} />
-      <View style={styles.plans}>
-        {plans.isPending && <PlanPickerSkeleton />}
-        {plans.isError && (
-          <NoticeCard
-            tone="error"
-            icon="storefront-outline"
-            title={t('plans.unavailableTitle')}
-            message={t('plans.unavailableMessage')}
-          >
-            <Button label={t('common:retry')} icon="refresh" onPress={() => void plans.refetch()} />
-          </NoticeCard>
-        )}
-        {plans.data && selectedPlan && (
-          <PlanPicker
-            plans={plans.data}
-            selectedPlanId={selectedPlan.id}
-            isDisabled={isBusy}
-            onSelect={setChosenPlanId}
-          />
-        )}
-      </View>
-      <BillingNotice action={action} outcome={result.data} error={result.error} />
+    <>
+      <PaywallToolbar>
+        <Button
+          label={t('restore')}
+          variant="text"
+          isCompact
+          isLoading={restore.isPending}
+          isDisabled={purchase.isPending}
+          style={styles.restore}
+          onPress={() => restore.mutate()}
+        />
+      </PaywallToolbar>
+      <ScrollView ref={scrollView} contentContainerStyle={styles.content} onContentSizeChange={scrollToNotice}>
+        <TriggerHeader trigger={trigger} />
+        {!isShortScreen && benefits}
+        <View style={styles.plans}>
+          {plans.isPending && <PlanPickerSkeleton />}
+          {plans.isError && (
+            <NoticeCard
+              tone="error"
+              icon="storefront-outline"
+              title={t('plans.unavailableTitle')}
+              message={t('plans.unavailableMessage')}
+            >
+              <Button label={t('common:retry')} icon="refresh" onPress={() => void plans.refetch()} />
+            </NoticeCard>
+          )}
+          {plans.data && selectedPlan && (
+            <PlanPicker
+              plans={plans.data}
+              selectedPlanId={selectedPlan.id}
+              isDisabled={isBusy}
+              onSelect={setChosenPlanId}
+            />
+          )}
+        </View>
+        {isShortScreen && benefits}
+        <BillingNotice action={action} outcome={result.data} error={result.error} />
+      </ScrollView>
       <View style={styles.footer}>
-        {!plans.isError && (
-          <Button
-            label={t(purchase.isPending ? 'purchasing' : 'subscribe')}
-            isLoading={purchase.isPending}
-            isDisabled={!selectedPlan || restore.isPending || isAwaitingPro}
-            onPress={() => selectedPlan && purchase.mutate(selectedPlan.id)}
-          />
-        )}
-        {!plans.isError && (
-          <AppText variant="caption" color="onSurfaceVariant" align="center" style={styles.renewal}>
-            {selectedPlan && t(`plans.${selectedPlan.id}.renewal`, { price: selectedPlan.displayPrice })}
-          </AppText>
-        )}
-        <LegalLinks>
-          <Button
-            label={t('restore')}
-            variant="text"
-            isCompact
-            isLoading={restore.isPending}
-            isDisabled={purchase.isPending}
-            onPress={() => restore.mutate()}
-          />
-        </LegalLinks>
+        <Button
+          label={t(purchase.isPending ? 'purchasing' : 'subscribe')}
+          isLoading={purchase.isPending}
+          isDisabled={!selectedPlan || restore.isPending || isAwaitingPro}
+          onPress={() => selectedPlan && purchase.mutate(selectedPlan.id)}
+        />
+        <AppText variant="caption" color="onSurfaceVariant" align="center" style={styles.renewal}>
+          {selectedPlan && t(`plans.${selectedPlan.id}.renewal`, { price: selectedPlan.displayPrice })}
+        </AppText>
+        <LegalLinks />
       </View>
-    </ScrollView>
+    </>
   );
 }
 
@@ -112,9 +119,10 @@ function TriggerHeader({ trigger }: { trigger: PaywallTrigger }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
-  plans: { flexGrow: 1, marginTop: SPACING.xs },
-  footer: { marginTop: SPACING.xs },
+  restore: { flexShrink: 1 },
+  content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
+  plans: { flexGrow: 1 },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
   renewal: { minHeight: 18, marginTop: SPACING.sm },
   meter: { width: 200, marginVertical: SPACING.xs },
 });

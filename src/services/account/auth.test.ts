@@ -1,6 +1,7 @@
 import { BackendError } from '@test/backend/state';
 import { createTestItem } from '@test/createTestItem';
 import { createTestDevice, createTestServices } from '@test/createTestServices';
+import { relaunchServices } from '@test/relaunchServices';
 
 import { createServices } from '../createServices';
 
@@ -53,7 +54,7 @@ test('the recipient of a link is known after a relaunch, for a resend', async ()
   const firstLaunch = await createTestServices();
   await firstLaunch.services.auth.sendSignInLink('user@example.org', 'en');
 
-  const { services } = await createTestServices(firstLaunch);
+  const { services } = await relaunchServices(firstLaunch);
 
   await expect(services.auth.getLinkRecipient()).resolves.toBe('user@example.org');
 });
@@ -104,7 +105,7 @@ test('a kill while the items move is completed at the next launch', async () => 
     .mockRejectedValue(new Error('Killed'));
   await expect(firstLaunch.services.auth.signInWithLink('token')).rejects.toThrow('Killed');
 
-  const { services } = await createTestServices(firstLaunch);
+  const { services } = await relaunchServices(firstLaunch);
 
   expect(listOwnItemIds(services)).toEqual(['item-1', 'item-2']);
 });
@@ -113,7 +114,7 @@ test("a kill after only the account's token was stored is completed by the next 
   const firstLaunch = await createGuestWithItems();
   const { token, user } = firstLaunch.backend.routes['POST /auth/verify']();
   await firstLaunch.adapters.secureStore.setValue('session-token', token);
-  const { services } = await createTestServices(firstLaunch);
+  const { services } = await relaunchServices(firstLaunch);
 
   await services.billing.refreshPlan();
 

@@ -1,6 +1,7 @@
 import { BackendError } from '@test/backend/state';
 import { createTestItem } from '@test/createTestItem';
 import { createTestServices } from '@test/createTestServices';
+import { relaunchServices } from '@test/relaunchServices';
 
 const CHARGE = { itemId: 'item-1', attempt: 1, minutes: 12 };
 
@@ -117,7 +118,7 @@ describe('offline', () => {
     const firstLaunch = await createWithUsage(20, { isOnline: false });
     await firstLaunch.usage.charge(CHARGE);
 
-    const { services } = await createTestServices(firstLaunch);
+    const { services } = await relaunchServices(firstLaunch);
 
     expect(services.usage.store.getState().minutesUsed).toBe(32);
   });
@@ -126,7 +127,7 @@ describe('offline', () => {
     const firstLaunch = await createWithUsage(48);
     await firstLaunch.usage.charge(CHARGE);
     firstLaunch.setOnline(false);
-    const { services } = await createTestServices(firstLaunch);
+    const { services } = await relaunchServices(firstLaunch);
 
     await services.usage.charge(CHARGE);
 

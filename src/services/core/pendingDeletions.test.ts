@@ -1,5 +1,6 @@
 import { BackendError } from '@test/backend/state';
 import { createTestServices } from '@test/createTestServices';
+import { relaunchServices } from '@test/relaunchServices';
 
 const ITEM_DELETION = { kind: 'item', id: 'item-1' } as const;
 const UNAUTHORIZED = new BackendError(401, 'unauthorized');
@@ -26,7 +27,7 @@ test('a pending deletion is sent before the next call', async () => {
 test('a pending deletion is sent with its own token after a relaunch', async () => {
   const firstLaunch = await createTestServices();
   await firstLaunch.services.pendingDeletions.add({ kind: 'account', id: 'user-1' }, 'old-token');
-  const { services, backend } = await createTestServices(firstLaunch);
+  const { services, backend } = await relaunchServices(firstLaunch);
 
   await services.pendingDeletions.sendDue();
 
