@@ -3,21 +3,31 @@ package main
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 
 	"dogear/server/internal/app"
 	"dogear/server/internal/config"
 )
 
+// redisLogger turns the Redis client's own messages into structured records.
+type redisLogger struct{ logger *slog.Logger }
+
+func (l redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, arguments...))
+}
+
 func main() {
 	var logLevel slog.LevelVar
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: &logLevel}))
 	slog.SetDefault(logger)
+	redis.SetLogger(redisLogger{logger})
 	if err := runServer(logger, &logLevel); err != nil {
 		logger.Error("server stopped", "error", err)
 		os.Exit(1)

@@ -2,6 +2,7 @@
 package app
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -27,7 +28,7 @@ import (
 	"dogear/server/internal/usage"
 )
 
-const redisTimeout = 2 * time.Second
+const redisTimeout = 3 * time.Second
 
 // App is one instance of the server.
 type App struct {
@@ -93,7 +94,9 @@ func (a *App) connectRedis(ctx context.Context) error {
 		return errors.New("REDIS_URL is not a redis:// or rediss:// URL")
 	}
 	options.ContextTimeoutEnabled = true
-	options.DialTimeout, options.ReadTimeout, options.MaxRetries = redisTimeout, redisTimeout, 1
+	options.DialTimeout = cmp.Or(options.DialTimeout, redisTimeout)
+	options.ReadTimeout = cmp.Or(options.ReadTimeout, redisTimeout)
+	options.MaxRetries = cmp.Or(options.MaxRetries, 1)
 	a.Redis = redis.NewClient(options)
 	a.addCloser("Redis", a.Redis.Close)
 	if err := a.Redis.Ping(ctx).Err(); err != nil {
@@ -102,7 +105,7 @@ func (a *App) connectRedis(ctx context.Context) error {
 	return nil
 }
 
-func (a *App) wireFeatures(ctx context.Context) error {
+func (a *App) wireFeatures(ctx context.Context) (err error) {
 	logger, now := a.dependencies.Logger, a.dependencies.Now
 	a.Store = storage.New(a.Config.Storage)
 	a.Queue = queue.New(a.Redis, a.Config.RedisNamespace, logger)
@@ -111,11 +114,7 @@ func (a *App) wireFeatures(ctx context.Context) error {
 	a.Usage = usage.NewService(a.DB, now)
 	limiter := ratelimit.NewLimiter(a.Redis, a.Config.RedisNamespace, a.dependencies.RateLimits)
 
-	subscriptions, err := a.wireBilling(ctx)
-	if err != nil {
-		return err
-	}
-	if err := a.wireAccounts(subscriptions, limiter); err != nil {
+	if err := a.wireAccounts(a.wireBilling(), limiter); err != nil {
 		return err
 	}
 	if err := a.wireLinks(ctx); err != nil {

@@ -2,7 +2,6 @@ package app
 
 import (
 	"cmp"
-	"context"
 	"fmt"
 	"net/mail"
 	"net/url"
@@ -16,12 +15,12 @@ import (
 const subscriptionRefreshInterval = time.Hour
 
 // wireBilling wires receipts and store notifications.
-func (a *App) wireBilling(context.Context) (subscriptionService, error) {
+func (a *App) wireBilling() subscriptionService {
 	service := &billing.Service{DB: a.DB, Stores: a.dependencies.Stores, Logger: a.dependencies.Logger, Now: a.dependencies.Now}
 	a.handlers.BillingHandler = httpapi.NewBillingHandler(service, a.dependencies.Now)
 	a.Queue.RegisterPeriodicTask("billing:refresh", subscriptionRefreshInterval, service.RefreshStaleSubscriptions)
 	a.Queue.RegisterPeriodicTask("billing:purge", cleanupInterval, service.PurgeSubscriptions)
-	return service, nil
+	return service
 }
 
 // registerPages adds the web pages that are outside the OpenAPI file to a.Router. The operator defaults to the host of

@@ -149,7 +149,7 @@ func createRedisNamespace(t testing.TB) (redisURL, namespace string) {
 		for _, key := range client.Keys(ctx, "*"+namespace+"*").Val() {
 			assert.NoError(t, client.Del(ctx, key).Err())
 		}
-		assert.NoError(t, client.SRem(ctx, "asynq:queues", namespace).Err())
+		assert.NoError(t, client.SRem(ctx, "asynq:queues", namespace, namespace+"-downloads").Err())
 		assert.NoError(t, client.Close())
 	})
 	return redisURL, namespace

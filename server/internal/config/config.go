@@ -55,7 +55,7 @@ type Config struct {
 	Storage  storage.Config
 }
 
-// Parse reads environment and checks what every entry point needs. The error names each bad variable.
+// Parse reads environment and checks what every entry point needs.
 func Parse(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
@@ -67,6 +67,7 @@ func Parse(environment map[string]string) (Config, error) {
 		check(config.Auth.SessionSecret != config.Auth.DeviceHashSecret, "SESSION_SECRET and DEVICE_HASH_SECRET must differ"),
 		check(config.Role == RoleAll || config.Role == RoleAPI || config.Role == RoleWorker, "ROLE must be all, api or worker"),
 		check(config.WorkerConcurrency > 0, "WORKER_CONCURRENCY must be at least 1"),
+		check(config.Link.DownloadConcurrency > 0, "LINK_DOWNLOAD_CONCURRENCY must be at least 1"),
 		check(config.Database.MaxConnections > 0, "DATABASE_MAX_CONNECTIONS must be at least 1"),
 	)
 }

@@ -2,13 +2,11 @@ package deletion
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 
-	"dogear/server/internal/identity"
 	"dogear/server/internal/storage"
 )
 
@@ -16,8 +14,7 @@ const (
 	kindItemMedia  = "item_media"
 	kindAppleToken = "apple_token"
 
-	cleanupBatchSize = 100
-	// cleanupRetryDelay keeps a failing cleanup from delaying the ones behind it.
+	cleanupTimeout    = 30 * time.Second
 	cleanupRetryDelay = 5 * time.Minute
 )
 
@@ -28,37 +25,38 @@ type cleanup struct {
 	DueAt  time.Time
 }
 
-// RunCleanups performs every cleanup that is due. A cleanup that fails is logged and postponed. Cleanups are
-// idempotent, so calls can overlap.
+// RunCleanups performs every cleanup that is due. One that fails is logged and is due again after cleanupRetryDelay.
 func (s *Service) RunCleanups(ctx context.Context) error {
-	db := s.DB.WithContext(ctx)
 	startedAt := s.Now()
 	for {
-		var due []cleanup
-		if err := db.Order("due_at").Limit(cleanupBatchSize).Find(&due, "due_at <= ?", startedAt).Error; err != nil {
-			return fmt.Errorf("list due cleanups: %w", err)
+		// Postponing the row claims it, so overlapping calls take different rows and a crash loses none.
+		var claimed cleanup
+		result := s.DB.WithContext(ctx).Raw(`UPDATE cleanups SET due_at = ?
+			WHERE id = (SELECT id FROM cleanups WHERE due_at <= ? ORDER BY due_at LIMIT 1 FOR UPDATE SKIP LOCKED)
+			RETURNING *`, s.Now().Add(cleanupRetryDelay), startedAt).Scan(&claimed)
+		if result.Error != nil {
+			return fmt.Errorf("claim a due cleanup: %w", result.Error)
 		}
-		if len(due) == 0 {
+		if result.RowsAffected == 0 {
 			return nil
 		}
-		for _, pending := range due {
-			if err := s.attemptCleanup(ctx, pending); err != nil {
-				return fmt.Errorf("update cleanup %d: %w", pending.ID, err)
-			}
+		if err := s.performCleanup(ctx, claimed); err != nil {
+			s.Logger.ErrorContext(ctx, "cleanup failed", "cleanupId", claimed.ID, "kind", claimed.Kind, "error", err)
 		}
 	}
 }
 
-func (s *Service) attemptCleanup(ctx context.Context, pending cleanup) error {
+func (s *Service) performCleanup(ctx context.Context, claimed cleanup) error {
+	ctx, cancel := context.WithTimeout(ctx, cleanupTimeout)
+	defer cancel()
 	perform := s.deleteItemMedia
-	if pending.Kind == kindAppleToken {
-		perform = s.revokeAppleToken
+	if claimed.Kind == kindAppleToken {
+		perform = s.Revoker.RevokeToken
 	}
-	if err := perform(ctx, pending.Target); err != nil {
-		s.Logger.ErrorContext(ctx, "cleanup failed", "cleanupId", pending.ID, "kind", pending.Kind, "error", err)
-		return s.DB.WithContext(ctx).Model(&pending).Update("due_at", s.Now().Add(cleanupRetryDelay)).Error
+	if err := perform(ctx, claimed.Target); err != nil {
+		return err
 	}
-	return s.DB.WithContext(ctx).Delete(&pending).Error
+	return s.DB.WithContext(ctx).Delete(&claimed).Error
 }
 
 func (s *Service) deleteItemMedia(ctx context.Context, target string) error {
@@ -75,13 +73,4 @@ func (s *Service) deleteItemMedia(ctx context.Context, target string) error {
 		return nil
 	}
 	return s.Media.DeletePrefix(ctx, storage.GetItemPrefix(itemID))
-}
-
-func (s *Service) revokeAppleToken(ctx context.Context, refreshToken string) error {
-	err := s.Revoker.RevokeToken(ctx, refreshToken)
-	if errors.Is(err, identity.ErrTokenInvalid) {
-		// Apple no longer accepts the token, so there is nothing to revoke.
-		return nil
-	}
-	return err
 }

@@ -26,12 +26,15 @@ const CleanupTaskType = "deletion:cleanup"
 // then crash, so each item's media is deleted again after this delay.
 const secondPassDelay = 6 * time.Hour
 
+// insertBatchSize keeps a statement below PostgreSQL's limit on parameters.
+const insertBatchSize = 1000
+
 // MediaStore deletes stored objects.
 type MediaStore interface {
 	DeletePrefix(ctx context.Context, prefix string) error
 }
 
-// TokenRevoker revokes a Sign in with Apple refresh token.
+// TokenRevoker revokes a Sign in with Apple refresh token. Revoking one twice is not an error.
 type TokenRevoker interface {
 	RevokeToken(ctx context.Context, refreshToken string) error
 }
@@ -114,7 +117,7 @@ func (s *Service) deleteItems(tx *gorm.DB, condition string, arguments ...any) (
 			cleanup{Kind: kindItemMedia, Target: itemID, DueAt: now},
 			cleanup{Kind: kindItemMedia, Target: itemID, DueAt: now.Add(secondPassDelay)})
 	}
-	if err := tx.CreateInBatches(cleanups, cleanupBatchSize).Error; err != nil {
+	if err := tx.CreateInBatches(cleanups, insertBatchSize).Error; err != nil {
 		return 0, fmt.Errorf("record media cleanups: %w", err)
 	}
 	return len(itemIDs), nil

@@ -55,14 +55,14 @@ func runCleanups(t *testing.T, server *apptest.Server) {
 }
 
 // createFullAccount returns an account that has used every feature that stores something.
-func createFullAccount(t *testing.T, server *apptest.Server) (client *apptest.Client, itemID uuid.UUID) {
-	client = server.NewGuest()
-	itemID = createItemWithMedia(t, server, client)
+func createFullAccount(t *testing.T, server *apptest.Server) *apptest.Client {
+	client := server.NewGuest()
+	itemID := createItemWithMedia(t, server, client)
 	client.Post(apptest.GetItemPath(itemID)+"/summary", api.SummaryRequest{Lang: "en"}).RequireStatus(http.StatusOK)
 	client.Post("/usage/captions", api.CaptionReport{RunID: uuid.New(), Seconds: 30}).RequireStatus(http.StatusOK)
 	signInWithApple(client)
 	server.RequestLinkToken("user@example.org")
-	return client, itemID
+	return client
 }
 
 func TestAccountDeletionRevokesEveryDevice(t *testing.T) {
@@ -79,7 +79,7 @@ func TestAccountDeletionRevokesEveryDevice(t *testing.T) {
 
 func TestAccountDeletionRemovesContentAndIdentifiersAtOnce(t *testing.T) {
 	server := apptest.Start(t, newProvider().Install)
-	client, _ := createFullAccount(t, server)
+	client := createFullAccount(t, server)
 
 	client.Delete("/me").RequireStatus(http.StatusNoContent)
 
@@ -90,7 +90,7 @@ func TestAccountDeletionRemovesContentAndIdentifiersAtOnce(t *testing.T) {
 
 func TestNoTableOrBucketHoldsAnythingAfterDeletionAndPurge(t *testing.T) {
 	server := apptest.Start(t, newProvider().Install)
-	client, _ := createFullAccount(t, server)
+	client := createFullAccount(t, server)
 	client.Delete("/me").RequireStatus(http.StatusNoContent)
 
 	server.Clock.Advance(29 * day)
@@ -104,7 +104,7 @@ func TestNoTableOrBucketHoldsAnythingAfterDeletionAndPurge(t *testing.T) {
 
 func TestPurgeKeepsUsageWithinItsRetention(t *testing.T) {
 	server := apptest.Start(t, newProvider().Install)
-	client, _ := createFullAccount(t, server)
+	client := createFullAccount(t, server)
 	client.Delete("/me").RequireStatus(http.StatusNoContent)
 
 	server.Clock.Advance(28 * day)

@@ -21,6 +21,9 @@ import (
 	"dogear/server/internal/apierror"
 )
 
+// statusClientClosedRequest is nginx's status for a client that disconnected. It keeps such requests out of the 5xx count.
+const statusClientClosedRequest = 499
+
 // transientErrors mean that a dependency did not answer, so the same request can succeed later.
 var transientErrors = []error{
 	context.DeadlineExceeded, context.Canceled, driver.ErrBadConn, pgconn.ErrConnClosed, redis.ErrPoolTimeout,
@@ -36,6 +39,10 @@ func WriteError(c *gin.Context, err error) {
 	_ = c.Error(err)
 	if c.Writer.Written() {
 		c.Abort()
+		return
+	}
+	if c.Request.Context().Err() != nil {
+		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}
 	apiError := classifyError(err)

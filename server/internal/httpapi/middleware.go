@@ -39,11 +39,10 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 		if caller, ok := findCaller(c); ok {
 			attributes = append(attributes, slog.String("userId", caller.User.ID.String()))
 		}
-		if failure := c.Errors.Last(); failure != nil {
+		if failure := c.Errors.Last(); failure != nil && c.Request.Context().Err() == nil {
 			apiError := classifyError(failure.Err)
 			attributes = append(attributes, slog.String("code", string(apiError.Code)))
-			// A client that disconnects is not a fault of the server.
-			if apiError.GetStatus() >= http.StatusInternalServerError && c.Request.Context().Err() == nil {
+			if apiError.GetStatus() >= http.StatusInternalServerError {
 				level = slog.LevelError
 				attributes = append(attributes, slog.String("error", failure.Error()))
 			}

@@ -31,7 +31,7 @@ type signInText struct {
 var signInTextByLanguage = map[string]signInText{
 	"en": {
 		Subject:  "Your Dogear sign-in link",
-		Heading:  "Pick up where you left off",
+		Heading:  "Your sign-in link",
 		Intro:    "Open this link on the phone that has Dogear, and you're in. No password needed.",
 		Button:   "Sign in to Dogear",
 		Expiry:   "The link works once and expires in 15 minutes.",
@@ -40,7 +40,7 @@ var signInTextByLanguage = map[string]signInText{
 	},
 	"de": {
 		Subject:  "Dein Anmeldelink für Dogear",
-		Heading:  "Mach da weiter, wo du warst",
+		Heading:  "Dein Anmeldelink",
 		Intro:    "Öffne diesen Link auf dem Handy, auf dem Dogear installiert ist. Ein Passwort brauchst du nicht.",
 		Button:   "Bei Dogear anmelden",
 		Expiry:   "Der Link funktioniert einmal und läuft in 15 Minuten ab.",
@@ -49,7 +49,7 @@ var signInTextByLanguage = map[string]signInText{
 	},
 	"es": {
 		Subject:  "Tu enlace para entrar en Dogear",
-		Heading:  "Sigue donde lo dejaste",
+		Heading:  "Tu enlace de acceso",
 		Intro:    "Abre este enlace en el teléfono donde tienes Dogear y listo. No necesitas contraseña.",
 		Button:   "Iniciar sesión en Dogear",
 		Expiry:   "El enlace funciona una sola vez y caduca en 15 minutos.",

@@ -30,7 +30,7 @@
             <tr>
               <td class="card" style="background: #fffcf4; border-radius: 16px 0 16px 16px">
                 <div class="fold" style="width: 0; margin-left: auto; border: 16px solid; border-color: #f1eada #f1eada #fae07a #fae07a"></div>
-                <div style="padding: 0 28px 28px">
+                <div style="padding: 4px 28px 28px">
                   <h1 class="text" style="margin: 0 0 12px; color: #26221c; font-size: 22px; line-height: 30px">
                     <span class="marker" style="background: #fae07a; border-radius: 4px; padding: 0 4px">{{.Text.Heading}}</span>
                   </h1>
