@@ -7,7 +7,7 @@ function getMissingModelMessage(fileName: string): string {
   return `models/${fileName} is missing. Create it as described in docs/models.md.`;
 }
 
-export function getGradleScript(fileNames: string[]): string {
+function getGradleScript(fileNames: string[]): string {
   return `
 def speechModelFiles = ${JSON.stringify(fileNames)}.collect { rootProject.file("../models/$it") }
 def speechModelAssets = layout.buildDirectory.dir("generated/speechModels").get().asFile

@@ -26,7 +26,9 @@ export function concatenateSamples(chunks: Int16Array[]): Int16Array {
 
 /** `floatSamples` must be in [-1, 1]. */
 export function convertToInt16(floatSamples: Float32Array): Int16Array {
-  const samples = new Int16Array(floatSamples.length);
-  for (let index = 0; index < samples.length; index++) samples[index] = (floatSamples[index] ?? 0) * INT16_MAX;
+  // On Hermes `length` is a getter call, which would double the cost of this loop.
+  const { length } = floatSamples;
+  const samples = new Int16Array(length);
+  for (let index = 0; index < length; index++) samples[index] = (floatSamples[index] ?? 0) * INT16_MAX;
   return samples;
 }
