@@ -1,0 +1,1 @@
+export { CaptionsScreen as default } from '@/components/captions/CaptionsScreen';
