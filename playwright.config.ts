@@ -7,7 +7,11 @@ const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 const SERVER_START_TIMEOUT_MS = 600_000;
 
-const chromiumPath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+// The headless shell starts faster than the full browser.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium', { nothrow: true });
 if (!chromiumPath) throw new Error('Chromium is missing: put `chromium` on PATH or set CHROMIUM_PATH.');
 
 const databaseUrl = new URL(process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432/postgres');

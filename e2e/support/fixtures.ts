@@ -6,6 +6,8 @@ import type { en } from '@/i18n/locales/en';
 
 import { API_URL } from './environment';
 
+const SAFE_AREA_INSETS = { withNotch: { top: 47, bottom: 34 }, withHomeButton: { top: 20, bottom: 0 } };
+
 /** Takes `namespace:key`, or a key of `common`. */
 export type Translate = TFunction<['common', ...(keyof typeof en)[]]>;
 
@@ -13,7 +15,9 @@ export const test = baseTest.extend<{ t: Translate }>({
   t: async ({ locale }, use) => {
     await use(createI18n(selectUiLanguage(null, [locale?.slice(0, 2) ?? 'en'])).t as Translate);
   },
-  page: async ({ page }, use) => {
+  page: async ({ page, viewport }, use) => {
+    const insets = viewport && viewport.height > 800 ? SAFE_AREA_INSETS.withNotch : SAFE_AREA_INSETS.withHomeButton;
+    await (await page.context().newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     await page.addInitScript((apiUrl) => (window.previewApiUrl = apiUrl), API_URL);
