@@ -38,7 +38,7 @@ export function ThumbnailFrame({
     >
       <View style={styles.picture}>
         {uri ? (
-          <Image alt="" source={{ uri }} recyclingKey={uri} style={styles.image} />
+          <Image accessibilityLabel="" source={{ uri }} recyclingKey={uri} style={styles.image} />
         ) : (
           <WaveformArtwork seed={seed} />
         )}
