@@ -2,7 +2,6 @@ package link
 
 import (
 	"bytes"
-	"cmp"
 	"context"
 	"io"
 
@@ -32,7 +31,8 @@ func (s *Service) resolveItem(ctx context.Context, held lease, queued item.Item)
 		return err
 	}
 	subtitles, subtitleErr := s.Fetcher.FetchSubtitles(ctx, media, queued.SourceLang)
-	if subtitleErr != nil && len(media.Tracks) > 0 {
+	hasSubtitles := subtitleErr == nil
+	if !hasSubtitles && len(media.Tracks) > 0 {
 		s.Logger.InfoContext(ctx, "subtitles are not used", "itemId", queued.ID, "error", subtitleErr)
 	}
 	hasThumbnail := len(media.Thumbnail) > 0
@@ -48,8 +48,8 @@ func (s *Service) resolveItem(ctx context.Context, held lease, queued item.Item)
 		if linkItem.TranscriptVersion > 0 {
 			return nil
 		}
-		linkItem.Title, linkItem.DurationSec = cmp.Or(media.Title, linkItem.Title), media.DurationSec
-		if subtitleErr != nil {
+		linkItem.Title, linkItem.DurationSec = media.Title, media.DurationSec
+		if !hasSubtitles {
 			return nil
 		}
 		linkItem.Status, linkItem.HasSubtitles = api.ItemStatusTranscribing, true
