@@ -7,50 +7,60 @@ import (
 	"dogear/server/internal/generation"
 )
 
+const (
+	// The expected chapter count is chapterCountFactor times the square root of the spoken minutes.
+	chapterCountFactor              = 1.3
+	minimumExpectedChapterWordCount = 200
+	// maximumRelativeLength bounds a chapter's length, as a multiple of the expected one.
+	maximumRelativeLength = 4
+	// boundariesPerChapter is the number of candidate boundaries in a chapter of the expected length.
+	boundariesPerChapter = 16
+	// A chapter costs baseChapterCost, plus the mean cue score times cueCostFactor, because cue words say less in speech
+	// that is full of them. Chapters shorter than fullCostWordCount offer less evidence and cost less in proportion.
+	baseChapterCost   = 5.5
+	cueCostFactor     = 2.7
+	fullCostWordCount = 550
+)
+
 // chapter is the sentences from startIndex up to, but excluding, endIndex.
 type chapter struct {
 	startIndex, endIndex int
 	title                string
+	// keyPhrases holds the most distinctive phrases, best first.
+	keyPhrases []rankedPhrase
 }
 
 // boundary is a sentence at which a chapter can start.
 type boundary struct {
 	sentenceIndex int
-	// wordOffset is the number of words before the sentence.
-	wordOffset float64
-	// cueScore is the evidence from pauses and transition words, as a log-likelihood.
-	cueScore float64
+	wordOffset    float64
+	cueScore      float64
 }
 
-// segmentTopics finds the most probable chapters by dynamic programming (Utiyama and Isahara, 2001). Each chapter has
-// its own Dirichlet-smoothed term distribution, and cue words favour boundaries (Eisenstein and Barzilay, 2008).
+// segmentTopics finds the most probable chapters by dynamic programming, as in Bayesian topic segmentation (Eisenstein
+// and Barzilay). A chapter scores its lexical cohesion, the cues at its start and a log-normal prior on its length.
 func (document *document) segmentTopics() []chapter {
 	if len(document.sentences) == 0 {
 		return nil
 	}
-	expectedWordCount := document.wordCount / max(1, float64(1.3)*math.Sqrt(document.getSpokenMinutes()))
-	boundaries := document.listBoundaries(expectedWordCount / float64(16))
+	expectedCount := chapterCountFactor * math.Sqrt(document.getSpokenMinutes())
+	expectedWordCount := max(minimumExpectedChapterWordCount, document.wordCount/expectedCount)
+	boundaries := document.listBoundaries(expectedWordCount / boundariesPerChapter)
+	chapterCost := getChapterCost(boundaries, expectedWordCount)
 	model := document.newTopicModel(expectedWordCount)
-	meanCueScore := 0.0
-	for _, boundary := range boundaries {
-		meanCueScore += boundary.cueScore / float64(len(boundaries))
-	}
-	penalty := float64(5) + float64(2)*meanCueScore
+	// bestScores[end] is the score of the best segmentation up to boundaries[end], whose last chapter starts at bestStarts[end].
 	bestScores := make([]float64, len(boundaries))
 	bestStarts := make([]int, len(boundaries))
 	for end := 1; end < len(boundaries); end++ {
 		bestScores[end] = math.Inf(-1)
 		model.reset()
-		for start := end - 1; start >= 0; start-- {
+		for start, relativeLength := end-1, 0.0; start >= 0 && relativeLength <= maximumRelativeLength; start-- {
 			model.addSentences(document.sentences[boundaries[start].sentenceIndex:boundaries[start+1].sentenceIndex])
-			relativeLength := (boundaries[end].wordOffset - boundaries[start].wordOffset) / expectedWordCount
-			lengthScore := -float64(1)*math.Pow(math.Log(relativeLength), 2) - penalty
-			score := bestScores[start] + model.getScore() + lengthScore + boundaries[start].cueScore
+			relativeLength = (boundaries[end].wordOffset - boundaries[start].wordOffset) / expectedWordCount
+			logLength := math.Log(relativeLength)
+			score := bestScores[start] + model.getScore() + boundaries[start].cueScore - logLength*logLength - chapterCost
 			if score > bestScores[end] {
 				bestScores[end], bestStarts[end] = score, start
-			}
-			if relativeLength > float64(4) {
-				break
 			}
 		}
 	}
@@ -63,15 +73,15 @@ func (document *document) segmentTopics() []chapter {
 }
 
 // listBoundaries returns the document's start, the best boundary in each block of blockWordCount words, and its end.
+// No two boundaries are in one segment, so every chapter has its own start time.
 func (document *document) listBoundaries(blockWordCount float64) []boundary {
 	boundaries := []boundary{{}}
-	wordOffset := 0.0
 	for index := 1; index < len(document.sentences); index++ {
-		wordOffset += document.sentences[index-1].wordCount
-		if document.sentences[index].segmentIndex == document.sentences[index-1].segmentIndex {
+		sentence := &document.sentences[index]
+		if sentence.segmentIndex == document.sentences[index-1].segmentIndex {
 			continue
 		}
-		next := boundary{sentenceIndex: index, wordOffset: wordOffset, cueScore: document.sentences[index].transitionScore}
+		next := boundary{sentenceIndex: index, wordOffset: sentence.wordOffset, cueScore: sentence.transitionScore}
 		last := &boundaries[len(boundaries)-1]
 		switch {
 		case int(next.wordOffset/blockWordCount) > int(last.wordOffset/blockWordCount):
@@ -81,6 +91,19 @@ func (document *document) listBoundaries(blockWordCount float64) []boundary {
 		}
 	}
 	return append(boundaries, boundary{sentenceIndex: len(document.sentences), wordOffset: document.wordCount})
+}
+
+func getChapterCost(boundaries []boundary, expectedWordCount float64) float64 {
+	meanCueScore := 0.0
+	for _, boundary := range boundaries {
+		meanCueScore += boundary.cueScore / float64(len(boundaries))
+	}
+	return (baseChapterCost + cueCostFactor*meanCueScore) * min(1, expectedWordCount/fullCostWordCount)
+}
+
+// getChapter returns the chapter that contains a sentence.
+func (document *document) getChapter(sentenceIndex int) chapter {
+	return document.chapters[slices.IndexFunc(document.chapters, func(chapter chapter) bool { return sentenceIndex < chapter.endIndex })]
 }
 
 func (document *document) listChapters() []generation.Chapter {

@@ -12,101 +12,72 @@ const (
 	maximumCitationCount = 3
 	// citationScoreRatio is the share of the best match's score that a further citation must reach.
 	citationScoreRatio = 0.35
-	// A quotation is extended with its neighbours up to quotationWordCount words, and never beyond twice that.
+	// A quotation takes in the following sentences until it has quotationWordCount words, and never twice as many.
 	quotationWordCount = 30
-	// followUpMatchCount is the number of matches among which a follow-up looks for one that was not quoted yet.
-	followUpMatchCount = 8
+	openingQuotes      = "\"“„«「"
 )
 
 func (document *document) answerQuestion(message string, history []generation.ChatTurn) (generation.Answer, error) {
-	query := document.parseQuery(message)
-	if !query.hasTopicalTerm() {
-		if chapter, isFound := document.findNamedChapter(message); isFound {
-			return document.answerWithMatches([]match{{bestIndex: chapter.startIndex}}), nil
-		}
-		if query.hasClass(lexicon.Overview) {
-			return document.answerWithOverview(), nil
-		}
+	if len(document.sentences) == 0 {
+		return newNotCoveredAnswer(), nil
 	}
+	query := document.parseQuery(message)
 	matches := document.findMatches(query, maximumCitationCount)
 	isCovered := document.isCovered(query, matches)
-	if !isCovered && document.isInOtherLanguage(message, query) {
-		return generation.Answer{}, generation.ErrQuestionLanguageMismatch
-	}
-	if subject := document.findPreviousSubject(history); subject != "" && query.isFollowUp() && (isCovered || !query.hasTopicalTerm()) {
-		return document.answerFollowUp(document.parseQuery(message+" "+subject), history), nil
-	}
+	chapter, namesChapter := document.findNamedChapter(message)
+	subject := document.findPreviousSubject(history)
 	switch {
+	case namesChapter && (!isCovered || !strings.HasSuffix(chapter.title, "?")):
+		return document.answerWithChapter(chapter), nil
+	case query.hasClass(lexicon.Overview) && !query.hasTopicalTerm():
+		return document.answerWithOverview(), nil
+	case !isCovered && document.isInOtherLanguage(message, query):
+		return generation.Answer{}, generation.ErrQuestionLanguageMismatch
+	case subject != "" && query.isFollowUp() && (isCovered || !query.hasTopicalTerm()):
+		return document.answerFollowUp(query, subject, history), nil
 	case query.isOpenEnded():
 		return document.answerWithOverview(), nil
 	case isCovered:
 		return document.answerWithMatches(matches), nil
 	default:
-		return generation.Answer{Text: generation.NotCoveredText}, nil
+		return newNotCoveredAnswer(), nil
 	}
 }
 
-// isFollowUp reports whether the query depends on an earlier turn: "Why?", "Tell me more" or "How is it measured?".
-func (query query) isFollowUp() bool {
-	firstTopicalIndex := slices.IndexFunc(query.tokens, lexicon.Token.IsTopical)
-	if !query.hasTopicalTerm() {
-		return query.hasClass(lexicon.Anaphor|lexicon.Continuation) || query.hasClass(lexicon.Reason|lexicon.Quantity|lexicon.Interrogative) && len(query.terms) == 0
-	}
-	for index, token := range query.tokens {
-		isPronoun := token.Is(lexicon.Anaphor) && !getToken(query.tokens, index+1).Is(lexicon.Query|lexicon.Common)
-		if isPronoun && (index < firstTopicalIndex || len(query.terms) <= 2) {
-			return true
+// findNamedChapter returns the chapter whose title is message or is quoted in it, as in the app's suggestions.
+func (document *document) findNamedChapter(message string) (chapter, bool) {
+	message = strings.ToLower(strings.TrimSpace(message))
+	for _, chapter := range document.chapters {
+		title := strings.ToLower(chapter.title)
+		before, _, isFound := strings.Cut(message, title)
+		isQuoted := strings.TrimRight(before, openingQuotes) != before
+		if isFound && (isQuoted || strings.TrimRight(message, "?") == strings.TrimRight(title, "?")) {
+			return chapter, true
 		}
 	}
-	return false
+	return chapter{}, false
 }
 
-// isOpenEnded reports whether the query refers to the recording and to nothing in it, as in "What do they discuss?".
-func (query query) isOpenEnded() bool {
-	return query.hasClass(lexicon.Query) && !slices.ContainsFunc(query.terms, func(term queryTerm) bool { return !term.isFraming })
+func (document *document) answerWithChapter(chapter chapter) generation.Answer {
+	scores := document.scoreSentences()
+	clear(scores[:chapter.startIndex])
+	clear(scores[chapter.endIndex:])
+	sentenceIndexes := document.selectSentences(scores, maximumCitationCount)
+	return document.newAnswer(document.formatSentences(sentenceIndexes...), sentenceIndexes)
 }
 
-// findPreviousSubject returns the latest user message that names a topic, or "". A follow-up to a question that was
-// not covered has no subject.
-func (document *document) findPreviousSubject(history []generation.ChatTurn) string {
-	for _, turn := range slices.Backward(history) {
-		if !turn.IsUser && turn.Text == generation.NotCoveredText {
-			return ""
-		}
-		if !turn.IsUser {
-			continue
-		}
-		if query := document.parseQuery(turn.Text); query.hasTopicalTerm() && !query.isFollowUp() {
-			return turn.Text
-		}
-	}
-	// After an overview, the subject is the answer itself.
-	if count := len(history); count > 0 && !history[count-1].IsUser {
-		return history[count-1].Text
-	}
-	return ""
-}
-
-// answerFollowUp prefers passages that no earlier answer quoted.
-func (document *document) answerFollowUp(query query, history []generation.ChatTurn) generation.Answer {
-	isQuoted := func(sentenceIndex int) bool {
-		text := document.formatSentences(sentenceIndex)
-		return slices.ContainsFunc(history, func(turn generation.ChatTurn) bool { return strings.Contains(turn.Text, text) })
-	}
-	candidates := document.rankSentences(query)
-	if index := slices.IndexFunc(candidates[:min(len(candidates), followUpMatchCount)], func(match match) bool { return !isQuoted(match.bestIndex) }); index > 0 {
-		candidates = candidates[index:]
-	}
-	return document.answerWithMatches(document.selectPassages(candidates, maximumCitationCount))
+func (document *document) answerWithOverview() generation.Answer {
+	sentenceIndexes := document.selectOverview()
+	return document.newAnswer(document.formatOverview(sentenceIndexes), sentenceIndexes)
 }
 
 func (document *document) answerWithMatches(matches []match) generation.Answer {
 	if len(matches) == 0 {
-		return generation.Answer{Text: generation.NotCoveredText}
+		return newNotCoveredAnswer()
 	}
 	var citedIndexes []int
 	for _, match := range matches {
-		if match.score >= float64(citationScoreRatio)*matches[0].score {
+		if match.score >= citationScoreRatio*matches[0].score {
 			citedIndexes = append(citedIndexes, match.bestIndex)
 		}
 	}
@@ -115,43 +86,34 @@ func (document *document) answerWithMatches(matches []match) generation.Answer {
 
 // listQuotedSentences adds the sentence that an anaphor refers to, and those that complete a short statement.
 func (document *document) listQuotedSentences(bestIndex int) []int {
+	start, chapterEnd := bestIndex, document.getChapter(bestIndex).endIndex
 	indexes := []int{bestIndex}
-	wordCount := document.sentences[bestIndex].wordCount
 	if bestIndex > 0 && document.sentences[bestIndex].tokens[0].Is(lexicon.Anaphor) {
-		indexes = []int{bestIndex - 1, bestIndex}
-		wordCount += document.sentences[bestIndex-1].wordCount
+		start--
+		indexes = []int{start, bestIndex}
 	}
-	for index := bestIndex + 1; index < len(document.sentences) && wordCount < quotationWordCount; index++ {
-		next := &document.sentences[index]
-		startsChapter := slices.ContainsFunc(document.chapters, func(chapter chapter) bool { return chapter.startIndex == index })
-		if wordCount += next.wordCount; wordCount > 2*quotationWordCount || startsChapter || next.hasClass(lexicon.Announcement) {
+	for next := bestIndex + 1; next < chapterEnd && document.countWordsBetween(start, next) < quotationWordCount; next++ {
+		if document.countWordsBetween(start, next+1) > 2*quotationWordCount || !document.continuesStatement(next) {
 			break
 		}
-		indexes = append(indexes, index)
+		indexes = append(indexes, next)
+	}
+	// A question that the speaker goes on to answer only repeats the user's.
+	if len(indexes) > 1 && start == bestIndex && document.sentences[start].isQuestion() {
+		return indexes[1:]
 	}
 	return indexes
 }
 
-func (document *document) answerWithOverview() generation.Answer {
-	sentenceIndexes := document.selectOverview()
-	return document.newAnswer(document.formatOverview(sentenceIndexes), sentenceIndexes)
-}
-
-// findNamedChapter returns the chapter whose title message contains. The app suggests such messages, and a title such
-// as "What can be done" has no term to search for.
-func (document *document) findNamedChapter(message string) (chapter, bool) {
-	for _, chapter := range document.chapters {
-		if strings.Contains(chapter.title, " ") && strings.Contains(strings.ToLower(message), strings.ToLower(chapter.title)) {
-			return chapter, true
-		}
-	}
-	return chapter{}, false
+// continuesStatement reports whether a sentence answers, completes or elaborates the one before it.
+func (document *document) continuesStatement(sentenceIndex int) bool {
+	previous, sentence := &document.sentences[sentenceIndex-1], &document.sentences[sentenceIndex]
+	isLinked := previous.isQuestion() || previous.wordCount < minimumClearWordCount ||
+		sentence.hasClass(lexicon.Anaphor|lexicon.Additive) && !sentence.hasClass(lexicon.Subordinator) || sharesTerm(previous.tokens, sentence.tokens)
+	return isLinked && !sentence.hasClass(lexicon.Announcement)
 }
 
 func (document *document) newAnswer(text string, sentenceIndexes []int) generation.Answer {
-	if len(sentenceIndexes) == 0 {
-		return generation.Answer{Text: generation.NotCoveredText}
-	}
 	answer := generation.Answer{Text: text, IsCovered: true}
 	for _, index := range sentenceIndexes {
 		if segmentIndex := document.sentences[index].segmentIndex; !slices.Contains(answer.SegmentIndexes, segmentIndex) {
@@ -159,4 +121,8 @@ func (document *document) newAnswer(text string, sentenceIndexes []int) generati
 		}
 	}
 	return answer
+}
+
+func newNotCoveredAnswer() generation.Answer {
+	return generation.Answer{Text: generation.NotCoveredText}
 }

@@ -7,8 +7,11 @@ import (
 	"dogear/server/internal/generation/extractive/lexicon"
 )
 
-// maximumRepetitionLength is the token count of the longest repeated sequence that is collapsed.
-const maximumRepetitionLength = 4
+const (
+	// maximumRepetitionLength is the token count of the longest repeated sequence that is collapsed.
+	maximumRepetitionLength = 4
+	maximumFalseStartLength = 4
+)
 
 // removeDisfluencies removes fillers, repetitions and leading discourse markers. It reuses the memory of tokens.
 func (sentence *sentence) removeDisfluencies() {
@@ -16,13 +19,18 @@ func (sentence *sentence) removeDisfluencies() {
 	kept := tokens[:0]
 	for index := 0; index < len(tokens); index++ {
 		token := tokens[index]
-		if fillerLength := measureFiller(kept, tokens[index:]); fillerLength > 0 {
+		previous := getToken(kept, len(kept)-1)
+		if fillerLength := measureFiller(previous, tokens[index:]); fillerLength > 0 {
 			sentence.disfluencyCount++
 			index += fillerLength - 1
 			kept = removeFillerComma(kept, tokens[index+1:])
 			continue
 		}
-		if isComma(token) && (len(kept) == 0 || isComma(kept[len(kept)-1])) {
+		if isFalseStart(token, getToken(tokens, index+1)) {
+			sentence.disfluencyCount++
+			continue
+		}
+		if isComma(token) && isComma(previous) {
 			continue
 		}
 		kept = append(kept, token)
@@ -31,17 +39,22 @@ func (sentence *sentence) removeDisfluencies() {
 			kept = kept[:len(kept)-repetitionLength]
 		}
 	}
-	for len(kept) > 0 && (kept[0].Is(lexicon.Opener) || isDanglingPunctuation(kept[0])) && !startsCompound(kept) {
+	// A marker before a joiner is part of a word, as in "well-known".
+	for len(kept) > 0 && (isSeparator(kept[0]) || kept[0].Is(lexicon.Opener) && !isJoiner(kept, 1)) {
 		kept = kept[1:]
 	}
 	sentence.tokens = kept
 }
 
 // measureFiller returns the token count of the filler that starts remaining, with its trailing comma, or 0.
-func measureFiller(kept, remaining []lexicon.Token) int {
+func measureFiller(previous lexicon.Token, remaining []lexicon.Token) int {
+	// "5 mm" and "the ER" are not hesitations.
+	first := remaining[0]
+	isHesitation := first.Is(lexicon.Filler) && !previous.Is(lexicon.Number) &&
+		(!first.Is(lexicon.Capitalized) || previous.Is(lexicon.Punctuation))
 	class := lexicon.Filler
-	if !remaining[0].Is(lexicon.Filler) {
-		if len(kept) > 0 && !isComma(kept[len(kept)-1]) {
+	if !isHesitation {
+		if previous.Text != "" && !isComma(previous) {
 			return 0
 		}
 		class = lexicon.Parenthetical
@@ -52,64 +65,50 @@ func measureFiller(kept, remaining []lexicon.Token) int {
 		return len(remaining)
 	case length > 0 && isComma(remaining[length]):
 		return length + 1
-	case class == lexicon.Filler || isTerminal(remaining[length]):
+	case isHesitation || isTerminal(remaining[length]):
 		return length
 	default:
 		return 0
 	}
 }
 
-// removeFillerComma removes the comma that opened a filler, unless it also separates two clauses.
+// removeFillerComma removes the comma that opened a filler, unless it can also separate two clauses or list items.
 func removeFillerComma(kept, remaining []lexicon.Token) []lexicon.Token {
 	count := len(kept)
-	if count < 2 || !isComma(kept[count-1]) {
+	if !isComma(getToken(kept, count-1)) {
 		return kept
 	}
-	if len(remaining) == 0 || isTerminal(remaining[0]) || kept[count-2].Is(lexicon.Stop|lexicon.Common) {
+	if len(remaining) == 0 || isTerminal(remaining[0]) || !getToken(kept, count-2).IsTopical() {
 		return kept[:count-1]
 	}
 	return kept
 }
 
+// isFalseStart reports whether token is the broken-off beginning of next, as in "dec decide". A word that a list knows
+// is no false start, nor is one that shares the stem of next, as in "heat heats".
+func isFalseStart(token, next lexicon.Token) bool {
+	isUnlisted := token.Class == 0 || (token.Class&^lexicon.Capitalized == lexicon.Common && len(token.Word) == 1)
+	return isUnlisted && len(token.Word) <= maximumFalseStartLength && next.HasSpaceBefore && token.Term != next.Term &&
+		len(next.Word) > len(token.Word) && strings.HasPrefix(next.Text, token.Word)
+}
+
 // measureRepetition returns the token count of the sequence at the end of tokens that repeats the one before it, with
-// any comma between the two, or 0. Numbers and the characters of unspaced scripts repeat legitimately.
+// any comma between the two, or 0. Only a sequence with a function word is a stutter: "Bora Bora" is a name.
 func measureRepetition(tokens []lexicon.Token) int {
 	count := len(tokens)
-	if tokens[count-1].Is(lexicon.Punctuation | lexicon.Number | lexicon.Unspaced) {
+	if tokens[count-1].Is(lexicon.Punctuation | lexicon.Number | lexicon.Unspaced | lexicon.Repeatable) {
 		return 0
 	}
 	hasSameWord := func(left, right lexicon.Token) bool { return left.Word == right.Word }
 	for length := 1; length <= maximumRepetitionLength && 2*length <= count; length++ {
+		repetition := tokens[count-length:]
 		firstEnd := count - length
-		if isComma(tokens[firstEnd-1]) && firstEnd > length && tokens[firstEnd].Is(lexicon.Stop) {
+		if isComma(tokens[firstEnd-1]) && firstEnd > length && repetition[0].Is(lexicon.Stop) {
 			firstEnd--
 		}
-		if slices.EqualFunc(tokens[firstEnd-length:firstEnd], tokens[count-length:], hasSameWord) {
+		if slices.EqualFunc(tokens[firstEnd-length:firstEnd], repetition, hasSameWord) && containsClass(repetition, lexicon.Stop) {
 			return count - firstEnd
 		}
 	}
 	return 0
-}
-
-func isComma(token lexicon.Token) bool {
-	return token.Is(lexicon.Punctuation) && strings.Contains(",，、،", token.Text)
-}
-
-func isTerminal(token lexicon.Token) bool {
-	return token.Is(lexicon.Punctuation) && strings.Contains(".!?。！？؟।…", token.Text)
-}
-
-func isDanglingPunctuation(token lexicon.Token) bool {
-	return isComma(token) || isTerminal(token) || strings.Contains("-–—:;", token.Text)
-}
-
-// startsCompound reports whether the first token is part of a hyphenated word, as in "well-known".
-func startsCompound(tokens []lexicon.Token) bool {
-	return len(tokens) > 2 && isHyphen(tokens, 1)
-}
-
-// isHyphen reports whether tokens[index] joins the words on both of its sides.
-func isHyphen(tokens []lexicon.Token, index int) bool {
-	return index > 0 && index+1 < len(tokens) && tokens[index].Text == "-" &&
-		!tokens[index].HasSpaceBefore && !tokens[index+1].HasSpaceBefore
 }

@@ -2,10 +2,16 @@ package extractive
 
 import (
 	"math"
-	"slices"
 
 	"dogear/server/internal/generation/extractive/lexicon"
 	"dogear/server/internal/transcript"
+)
+
+const (
+	titleTermFactor = 1.2
+	// A term is pervasive when it occurs in more than one of pervasiveTermInterval sentences.
+	pervasiveTermInterval = 6
+	wordsPerMinute        = 140
 )
 
 // document is the analysis of one transcript. It is immutable once newDocument returns.
@@ -13,7 +19,6 @@ type document struct {
 	language  string
 	lexicon   *lexicon.Lexicon
 	sentences []sentence
-	// wordCount is the sum over sentences.
 	wordCount float64
 	terms     []term
 	termIDs   map[string]int
@@ -46,7 +51,7 @@ func newDocument(source transcript.Transcript) *document {
 	return document
 }
 
-// indexTerms builds the inverted index and fills sentence.termIDs.
+// indexTerms builds the inverted index, and fills each sentence's termIDs and wordOffset.
 func (document *document) indexTerms() {
 	for sentenceIndex := range document.sentences {
 		sentence := &document.sentences[sentenceIndex]
@@ -70,7 +75,7 @@ func (document *document) indexTerms() {
 	}
 }
 
-// weighTerms sets each topical term's salience from its frequency (Luhn, 1958) and the title (Edmundson, 1969).
+// weighTerms sets each topical term's salience from its frequency (Luhn) and from the title (Edmundson).
 func (document *document) weighTerms(title string) {
 	for _, token := range document.lexicon.Tokenize(title) {
 		if termID, isFound := document.termIDs[token.Term]; isFound {
@@ -82,20 +87,32 @@ func (document *document) weighTerms(title string) {
 		if !term.isTopical {
 			continue
 		}
-		term.salience = math.Log(float64(1) + float64(len(term.sentenceIndexes)))
+		term.salience = math.Log1p(float64(len(term.sentenceIndexes)))
 		if term.isInTitle {
-			term.salience *= float64(1.2)
+			term.salience *= titleTermFactor
 		}
 	}
 }
 
+// findTerm returns the zero term when the transcript does not contain text.
+func (document *document) findTerm(text string) term {
+	if termID, isFound := document.termIDs[text]; isFound {
+		return document.terms[termID]
+	}
+	return term{}
+}
+
+func (document *document) isPervasiveTerm(term term) bool {
+	return pervasiveTermInterval*len(term.sentenceIndexes) > len(document.sentences)
+}
+
 // getSpokenMinutes estimates the recording's length from its words, so that silence and music do not count.
 func (document *document) getSpokenMinutes() float64 {
-	const wordsPerMinute = 140
 	return document.wordCount / wordsPerMinute
 }
 
-// listDistinctTerms returns the sorted IDs of a sentence's terms.
-func (sentence *sentence) listDistinctTerms() []int {
-	return slices.Compact(slices.Sorted(slices.Values(sentence.termIDs)))
+// countWordsBetween returns the word count of the sentences from startIndex up to, but excluding, endIndex.
+func (document *document) countWordsBetween(startIndex, endIndex int) float64 {
+	last := &document.sentences[endIndex-1]
+	return last.wordOffset + last.wordCount - document.sentences[startIndex].wordOffset
 }

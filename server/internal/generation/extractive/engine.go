@@ -14,8 +14,8 @@ import (
 	"dogear/server/internal/generation"
 )
 
-// cachedDocumentCount bounds the cache. The document of a 4 h transcript takes about 6 MB.
-const cachedDocumentCount = 32
+// cachedDocumentCount bounds the cache. The document of a 4 h transcript takes about 8 MB.
+const cachedDocumentCount = 24
 
 // Engine is safe for concurrent use.
 type Engine struct {
@@ -48,7 +48,7 @@ func (engine *Engine) Summarize(_ context.Context, request generation.SummaryReq
 	if request.Language != request.Source.Language {
 		return generation.Summary{}, generation.ErrTranslationUnavailable
 	}
-	return engine.getDocument(request.Source).summarize(request.Variant), nil
+	return engine.getDocument(request.Source).summarize(request.Variant)
 }
 
 // CreateQuiz returns cloze questions in the transcript's language and order.

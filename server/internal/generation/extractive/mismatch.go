@@ -8,34 +8,42 @@ import (
 )
 
 // minimumForeignWordCount keeps one word that is also a foreign function word, such as "war", from deciding.
+// One question word is enough.
 const minimumForeignWordCount = 2
 
 // isInOtherLanguage reports whether message is not in the transcript's language. Trigram detection is unreliable on a
 // few words, so the function words of each language are counted first.
 func (document *document) isInOtherLanguage(message string, query query) bool {
-	knownCount := 0
-	for _, token := range query.tokens {
-		if _, isInTranscript := document.termIDs[token.Term]; token.Is(lexicon.Stop|lexicon.Common|lexicon.Query|lexicon.Overview) || isInTranscript {
-			knownCount++
-		}
+	knownWordCount := countMatches(query.tokens, func(token lexicon.Token) bool {
+		return isFunctionWord(token) || token.Is(lexicon.Common) || len(document.findTerm(token.Term).sentenceIndexes) > 0
+	})
+	isBetterMatch := func(code string) bool {
+		tokens := lexicon.Get(code).Tokenize(message)
+		count := countMatches(tokens, isFunctionWord)
+		isEnough := count >= minimumForeignWordCount || containsClass(tokens, lexicon.Interrogative|lexicon.Reason|lexicon.Quantity)
+		return !language.IsSameGroup(code, document.language) && isEnough && count > knownWordCount
 	}
-	if document.lexicon.TopicsLabel != "" {
-		hasMoreFunctionWords := func(code string) bool {
-			count := countListedWords(lexicon.Get(code).Tokenize(message))
-			return !language.IsSameGroup(code, document.language) && count >= minimumForeignWordCount && count > knownCount
-		}
-		if slices.ContainsFunc(language.Codes, hasMoreFunctionWords) {
-			return true
-		}
+	if slices.Contains(language.Codes, document.language) && slices.ContainsFunc(language.Codes, isBetterMatch) {
+		return true
 	}
+	// Detection names the nearest of language.Codes, which says nothing against a transcript in another language.
 	code, isReliable := language.Detect(message)
-	return isReliable && !language.IsSameGroup(code, document.language) && 2*knownCount < len(query.tokens)-1
+	transcriptCode := document.language
+	if !slices.Contains(language.Codes, transcriptCode) {
+		transcriptCode, _ = language.Detect(document.formatSentences(document.selectOverview()...))
+	}
+	wordCount := countMatches(query.tokens, func(token lexicon.Token) bool { return !token.Is(lexicon.Punctuation) })
+	return isReliable && !language.IsSameGroup(code, transcriptCode) && 2*knownWordCount < wordCount
 }
 
-func countListedWords(tokens []lexicon.Token) int {
+func isFunctionWord(token lexicon.Token) bool {
+	return token.Is(lexicon.Stop|framingClasses|lexicon.Reason) && !token.Is(lexicon.Punctuation)
+}
+
+func countMatches(tokens []lexicon.Token, isMatch func(lexicon.Token) bool) int {
 	count := 0
 	for _, token := range tokens {
-		if token.Is(lexicon.Stop | lexicon.Query | lexicon.Overview) {
+		if isMatch(token) {
 			count++
 		}
 	}

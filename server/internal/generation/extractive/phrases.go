@@ -3,17 +3,15 @@ package extractive
 import (
 	"slices"
 	"strings"
+	"unicode"
+	"unicode/utf8"
 
 	"dogear/server/internal/generation/extractive/lexicon"
 )
 
-const (
-	maximumPhraseWordCount = 3
-	// minimumPhraseEvidence is the evidence from which a phrase counts as a noun phrase.
-	minimumPhraseEvidence = 1
-)
+const maximumPhraseWordCount = 3
 
-// phrase is a candidate noun phrase: a word sequence between function words, as in RAKE (Rose et al., 2010).
+// phrase is a candidate noun phrase: a word sequence between function words, as in RAKE keyword extraction.
 type phrase struct {
 	// tokens is the occurrence whose spelling is displayed.
 	tokens []lexicon.Token
@@ -49,22 +47,50 @@ func (document *document) extractPhrases(usage usageTable) {
 		sentence := &document.sentences[sentenceIndex]
 		for start := range sentence.tokens {
 			for _, end := range usage.listPhraseEnds(sentence.tokens, start) {
-				tokens := sentence.tokens[start:end]
-				text := strings.ToLower(joinTokens(tokens))
-				found, isFound := phrasesByText[text]
-				if !isFound {
-					found = usage.newPhrase(tokens)
-					phrasesByText[text] = found
-					document.phrases = append(document.phrases, found)
+				text := strings.ToLower(joinTokens(sentence.tokens[start:end]))
+				if phrasesByText[text] == nil {
+					phrasesByText[text] = usage.newPhrase(sentence.tokens[start:end])
+					document.phrases = append(document.phrases, phrasesByText[text])
 				}
-				sentence.phrases = append(sentence.phrases, found.addOccurrence(usage, sentence.tokens, sentenceIndex, start, end))
+				occurrence := phrasesByText[text].addOccurrence(usage, phraseSpan{sentence.tokens, start, end}, sentenceIndex)
+				sentence.phrases = append(sentence.phrases, occurrence)
 			}
 		}
 	}
 }
 
+// listPhraseEnds returns each end for which tokens[start:end] can be a noun phrase.
+func (table usageTable) listPhraseEnds(tokens []lexicon.Token, start int) []int {
+	if !isPhraseWord(tokens[start]) || isJoiner(tokens, start-1) {
+		return nil
+	}
+	var ends []int
+	hasTopicalWord := false
+	for index := start; index < len(tokens); index++ {
+		last := tokens[index]
+		if (last.Text == "-" && isJoiner(tokens, index)) || (last.Is(lexicon.Linker) && index == start+1) {
+			continue
+		}
+		wordCount := countWords(tokens[start : index+1])
+		isSeparateWord := index > start && isPhraseWord(tokens[index-1]) && !table.isCompound(tokens[index-1], last)
+		if !isPhraseWord(last) || isSeparateWord || wordCount > maximumPhraseWordCount {
+			break
+		}
+		hasTopicalWord = hasTopicalWord || last.IsTopical()
+		if hasTopicalWord && wordCount >= 1 && len(last.Text) > 1 && !isJoiner(tokens, index+1) && !table.isNonNoun(last) {
+			ends = append(ends, index+1)
+		}
+	}
+	return ends
+}
+
+func isPhraseWord(token lexicon.Token) bool {
+	const excludedClasses = lexicon.Stop | lexicon.Punctuation | lexicon.Number | lexicon.Cue | lexicon.Parenthetical |
+		lexicon.Deictic | lexicon.Transition
+	return !token.Is(excludedClasses) && (!token.Is(lexicon.Unspaced) || token.IsTopical())
+}
+
 func (table usageTable) newPhrase(tokens []lexicon.Token) *phrase {
-	first, last := tokens[0], tokens[len(tokens)-1]
 	key := ""
 	for _, token := range tokens {
 		if token.Is(lexicon.Unspaced) {
@@ -73,132 +99,45 @@ func (table usageTable) newPhrase(tokens []lexicon.Token) *phrase {
 			key += " " + token.Term + " "
 		}
 	}
-	isName := !table.capitalizesNouns && table.isCapitalized(first) && table.isCapitalized(last)
-	if first.Is(lexicon.Capitalized) && !table.capitalizesNouns && !table.isCapitalized(first) && strings.ToLower(first.Text[1:]) == first.Text[1:] {
+	first, last := tokens[0], tokens[len(tokens)-1]
+	// A word that is capitalized only because it starts a sentence is displayed in lower case.
+	_, initialByteCount := utf8.DecodeRuneInString(first.Text)
+	hasInnerCapital := strings.ContainsFunc(first.Text[initialByteCount:], unicode.IsUpper)
+	if first.Is(lexicon.Capitalized) && !table.capitalizesNouns && !table.isCapitalized(first) && !hasInnerCapital {
 		tokens = slices.Clone(tokens)
-		tokens[0].Text = first.Word
+		tokens[0].Text = strings.ToLower(first.Text)
 	}
-	return &phrase{tokens: tokens, key: key, isName: isName}
+	return &phrase{tokens: tokens, key: key, isName: !table.capitalizesNouns && table.isCapitalized(first) && table.isCapitalized(last)}
 }
 
-// listPhraseEnds returns each end for which tokens[start:end] can be a noun phrase.
-func (table usageTable) listPhraseEnds(tokens []lexicon.Token, start int) []int {
-	if !isPhraseWord(tokens[start]) || isAttached(tokens, start-1) {
-		return nil
+func (phrase *phrase) addOccurrence(usage usageTable, span phraseSpan, sentenceIndex int) phraseOccurrence {
+	if first := span.getFirst(); span.start > 0 && first.Is(lexicon.Capitalized) == usage.isCapitalized(first) {
+		phrase.tokens = span.tokens[span.start:span.end]
 	}
-	var ends []int
-	hasTopicalWord := false
-	for end := start + 1; end <= len(tokens); end++ {
-		last := tokens[end-1]
-		if isHyphen(tokens, end-1) || (last.Is(lexicon.Linker) && end == start+2) {
-			continue
-		}
-		wordCount := countWords(tokens[start:end])
-		isSeparated := end > start+1 && last.Is(lexicon.Unspaced) && last.HasSpaceBefore
-		if !isPhraseWord(last) || wordCount > maximumPhraseWordCount || isSeparated {
-			break
-		}
-		hasTopicalWord = hasTopicalWord || last.IsTopical()
-		if hasTopicalWord && wordCount >= 1 && len(last.Text) > 1 && !isAttached(tokens, end) && !table.isNonNoun(last) {
-			ends = append(ends, end)
-		}
-	}
-	return ends
-}
-
-func isPhraseWord(token lexicon.Token) bool {
-	return !token.Is(lexicon.Stop|lexicon.Punctuation|lexicon.Number|lexicon.Cue|lexicon.Parenthetical|lexicon.Deictic|lexicon.Transition) &&
-		(!token.Is(lexicon.Unspaced) || token.IsTopical())
-}
-
-// isAttached reports whether tokens[index] is a mark that joins two words into one, as in "built-in" or "and/or".
-func isAttached(tokens []lexicon.Token, index int) bool {
-	token := getToken(tokens, index)
-	return len(token.Text) == 1 && strings.Contains("-/.", token.Text) && index+1 < len(tokens) &&
-		!token.HasSpaceBefore && !tokens[index+1].HasSpaceBefore
-}
-
-// weighOccurrence returns the evidence that tokens[start:end] is a whole noun phrase, from its two neighbours.
-func (table usageTable) weighOccurrence(tokens []lexicon.Token, start, end int) (evidence float64, isDelimited bool) {
-	previous, first, last, next := getToken(tokens, start-1), tokens[start], tokens[end-1], getToken(tokens, end)
-	isWord := func(token lexicon.Token) bool { return isPhraseWord(token) && !table.isNonNoun(token) }
-	isDelimited = !(previous.IsTopical() && isWord(previous)) && !isWord(next)
-	isSingleWord := end-start == 1 || first.Is(lexicon.Unspaced)
-	isName := table.isCapitalized(first) && table.isCapitalized(last)
-	followsMarker := previous.Is(lexicon.Determiner | lexicon.Preposition)
-	switch {
-	case !isDelimited:
-		return 0.1, false
-	case isName:
-		return 1, true
-	case previous.Is(lexicon.Number):
-		// A unit of measurement.
-		return 0, true
-	case previous.Is(lexicon.Preverb) && !previous.Is(lexicon.Preposition), next.Is(lexicon.Determiner) && !next.Is(lexicon.Unspaced):
-		return 0, false
-	case !isSingleWord && table.isEnglish && (isPluralForm(tokens[end-2].Word) || previous.Is(lexicon.Preposition) && strings.HasSuffix(first.Word, "ing")):
-		// English modifiers are singular, so "curves cross" is a clause, as is "from smothering corals".
-		return 0.1, false
-	case !isSingleWord && (!first.IsTopical() || (table.isNonNoun(first) && !previous.Is(lexicon.Determiner))):
-		return 0.25, true
-	case !isSingleWord && (!last.IsTopical() || end-start > 2):
-		return 0.5, true
-	case !isSingleWord && table.byWord[last.Word].nounCount == 0 && table.byWord[first.Word].nounCount > 2:
-		// A frequent noun and a word that never stands alone as one can be a subject and its verb.
-		return 0.5, true
-	case followsMarker, next.Is(lexicon.Postposition | lexicon.Auxiliary), previous.Is(lexicon.Cue):
-		return 1, true
-	default:
-		return 0.4, true
-	}
-}
-
-func (phrase *phrase) isNounPhrase() bool {
-	return phrase.evidence >= minimumPhraseEvidence
-}
-
-func (phrase *phrase) getText() string {
-	return joinTokens(phrase.tokens)
-}
-
-// overlaps reports whether two phrases share a term.
-func (phrase *phrase) overlaps(other *phrase) bool {
-	return phrase.key == other.key || sharesTerm(phrase.tokens, other.tokens)
-}
-
-func sharesTerm(left, right []lexicon.Token) bool {
-	return slices.ContainsFunc(left, func(leftToken lexicon.Token) bool {
-		return leftToken.Term != "" && slices.ContainsFunc(right, func(rightToken lexicon.Token) bool { return leftToken.Term == rightToken.Term })
-	})
-}
-
-func (phrase *phrase) addOccurrence(usage usageTable, tokens []lexicon.Token, sentenceIndex, start, end int) phraseOccurrence {
-	previous := getToken(tokens, start-1)
-	if start > 0 && tokens[start].Is(lexicon.Capitalized) == usage.isCapitalized(tokens[start]) {
-		phrase.tokens = tokens[start:end]
-	}
-	evidence, isDelimited := usage.weighOccurrence(tokens, start, end)
-	isDefinition := isDelimited && isDefinition(tokens, start, end)
+	evidence, isDelimited := usage.weighOccurrence(span)
+	isDefinition := isDelimited && span.isDefinition()
 	if isDefinition {
-		evidence, phrase.isDefined = 1, true
+		evidence, phrase.isDefined = fullEvidence, true
 	}
+	previous := span.getPrevious()
 	if !previous.Is(lexicon.Preposition) && !previous.IsTopical() {
 		phrase.baseFormCount++
 	}
 	phrase.evidence += evidence
 	phrase.sentenceIndexes = append(phrase.sentenceIndexes, sentenceIndex)
 	phrase.previousWords = append(phrase.previousWords, previous.Word)
-	return phraseOccurrence{phrase: phrase, start: start, end: end, isDelimited: isDelimited, isDefinition: isDefinition}
+	return phraseOccurrence{phrase: phrase, start: span.start, end: span.end, isDelimited: isDelimited, isDefinition: isDefinition}
 }
 
-// isDefinition matches "X is a ...", "X are <plural noun> ..." and "... called X" (Hearst, 1992).
-func isDefinition(tokens []lexicon.Token, start, end int) bool {
-	previous := getToken(tokens, start-1)
-	if previous.Is(lexicon.Naming) || (previous.Is(lexicon.Determiner) && getToken(tokens, start-2).Is(lexicon.Naming)) {
-		return true
-	}
-	isSubject := start == 0 || (start == 1 && previous.Is(lexicon.Determiner) && !previous.Is(lexicon.Anaphor|lexicon.Participant|lexicon.Personal))
-	complement := getToken(tokens, end+1)
-	isNominalComplement := complement.Is(lexicon.Determiner) || (start == 0 && complement.IsTopical() && !complement.Is(lexicon.NonNoun))
-	return isSubject && tokens[start].IsTopical() && getToken(tokens, end).Is(lexicon.Copula) && isNominalComplement
+func (phrase *phrase) isNounPhrase() bool {
+	return phrase.evidence >= fullEvidence
+}
+
+func (phrase *phrase) getText() string {
+	return joinTokens(phrase.tokens)
+}
+
+// isDefinedSubject reports whether the sentence starts with the phrase, or with an article and the phrase, and defines it.
+func (occurrence phraseOccurrence) isDefinedSubject() bool {
+	return occurrence.isDefinition && occurrence.start <= 1
 }

@@ -2,10 +2,42 @@ package extractive
 
 import (
 	"cmp"
-	"math"
 	"slices"
+	"sort"
 
 	"dogear/server/internal/generation/extractive/lexicon"
+)
+
+// contextScales lists the contexts in which a sentence is scored: itself, its passage and the minutes around it.
+var contextScales = []struct{ wordCount, weight float64 }{{0, 0.6}, {60, 1}, {300, 1}}
+
+const (
+	// lookaheadShare is the length of the context after a sentence, as a share of that before it. A sentence that
+	// follows other mentions of a term is inside the discussion, while one that precedes them only announces it.
+	lookaheadShare = 0.3
+	// frequencySaturation is the k1 parameter of BM25.
+	frequencySaturation = 1.6
+	// A passage extends passageWordCount words to each side, or passageShare of a short recording.
+	passageWordCount = 100
+	passageShare     = 1.0 / 30
+)
+
+// Each factor multiplies the weight of a query term of the named kind.
+const (
+	commonTermFactor  = 0.8
+	bigramFactor      = 0.3
+	framingTermFactor = 0.2
+)
+
+// Each factor multiplies the score of a sentence that has the named property.
+const (
+	definitionAnswerFactor = 1.5
+	answerTypeFactor       = 1.15
+	previewFactor          = 0.85
+	// Sentences in the first agendaShare of a recording usually list its topics.
+	agendaShare = 0.03
+	// unclearAnswerPenalty is the share of its score that a sentence with a clarity of 0 loses.
+	unclearAnswerPenalty = 0.04
 )
 
 // match is a passage of the sentences from startIndex up to, but excluding, endIndex.
@@ -21,106 +53,100 @@ func (document *document) findMatches(query query, limit int) []match {
 	return document.selectPassages(document.rankSentences(query), limit)
 }
 
-// rankSentences returns the sentences that share a term with query, best first. Each is scored with BM25 at three
-// scales: by itself, with its neighbours, and with the minutes around it.
+// rankSentences returns the sentences that share a term with query, best first.
 func (document *document) rankSentences(query query) []match {
-	sentenceScores := document.scoreContexts(query, 0)
-	passageScores := document.scoreContexts(query, float64(60))
-	regionScores := document.scoreContexts(query, float64(300))
-	var candidates []match
-	for index, sentenceScore := range sentenceScores {
-		if sentenceScore == 0 {
-			continue
+	scores := make([]float64, len(document.sentences))
+	hasTerm := make([]bool, len(document.sentences))
+	for _, term := range slices.Concat(query.terms, query.bigrams) {
+		for _, index := range term.sentenceIndexes {
+			hasTerm[index] = true
 		}
-		score := float64(0.6)*sentenceScore + passageScores[index] + float64(0.7)*regionScores[index]
-		score *= document.weighAnswer(&document.sentences[index], query)
-		candidates = append(candidates, match{bestIndex: index, score: score})
+		for _, scale := range contextScales {
+			document.addTermScores(scores, term, scale.wordCount, scale.weight)
+		}
+	}
+	var candidates []match
+	for index, score := range scores {
+		if hasTerm[index] {
+			candidates = append(candidates, match{bestIndex: index, score: score * document.weighAnswer(&document.sentences[index], query)})
+		}
 	}
 	slices.SortStableFunc(candidates, func(left, right match) int { return cmp.Compare(right.score, left.score) })
 	return candidates
 }
 
+// addTermScores adds to each sentence's score the BM25 score of term in the contextWordCount words before it.
+func (document *document) addTermScores(scores []float64, term queryTerm, contextWordCount, contextWeight float64) {
+	// changes[index] is the difference between the term's frequency at a sentence and at the one before it.
+	changes := make([]float64, len(scores)+1)
+	for _, sentenceIndex := range term.sentenceIndexes {
+		start, end := document.findContext(sentenceIndex, lookaheadShare*contextWordCount, contextWordCount)
+		changes[start]++
+		changes[end]--
+	}
+	weight, frequency := contextWeight*document.weighQueryTerm(term), 0.0
+	for index := range scores {
+		frequency += changes[index]
+		scores[index] += weight * frequency / (frequency + frequencySaturation)
+	}
+}
+
+func (document *document) weighQueryTerm(term queryTerm) float64 {
+	weight := document.getInverseFrequency(len(term.sentenceIndexes) + 1)
+	if !term.isTopical {
+		weight *= commonTermFactor
+	}
+	if term.isFraming {
+		weight *= framingTermFactor
+	}
+	if term.isBigram {
+		weight *= bigramFactor
+	}
+	return weight
+}
+
+// weighAnswer favours the kind of sentence that query asks for over a passing mention or an agenda.
+func (document *document) weighAnswer(sentence *sentence, query query) float64 {
+	weight := 1 - unclearAnswerPenalty*(1-sentence.clarity)
+	if sentence.wordOffset < agendaShare*document.wordCount || sentence.hasClass(lexicon.Announcement) {
+		weight *= previewFactor
+	}
+	asksForReason, asksForFigure := query.hasClass(lexicon.Reason), query.hasClass(lexicon.Quantity)
+	definesSubject := func(occurrence phraseOccurrence) bool {
+		return occurrence.isDefinition && query.isAbout(occurrence.phrase)
+	}
+	switch {
+	case asksForReason && sentence.hasClass(lexicon.Reason) && !sentence.isQuestion(), asksForFigure && sentence.hasClass(lexicon.Number):
+		weight *= answerTypeFactor
+	case !asksForReason && !asksForFigure && slices.ContainsFunc(sentence.phrases, definesSubject):
+		weight *= definitionAnswerFactor
+	}
+	return weight
+}
+
 // selectPassages widens each candidate to a passage, and skips one that overlaps a better passage.
 func (document *document) selectPassages(candidates []match, limit int) []match {
 	var matches []match
-	radius := min(float64(100), document.wordCount/float64(30))
+	radius := min(passageWordCount, passageShare*document.wordCount)
 	for _, candidate := range candidates {
 		if len(matches) >= limit {
 			break
 		}
-		candidate.startIndex, candidate.endIndex = document.findContext(candidate.bestIndex, radius)
-		overlaps := func(other match) bool {
+		candidate.startIndex, candidate.endIndex = document.findContext(candidate.bestIndex, radius, radius)
+		if !slices.ContainsFunc(matches, func(other match) bool {
 			return candidate.startIndex < other.endIndex && other.startIndex < candidate.endIndex
-		}
-		if !slices.ContainsFunc(matches, overlaps) {
+		}) {
 			matches = append(matches, candidate)
 		}
 	}
 	return matches
 }
 
-// scoreContexts returns the BM25 score (Robertson and Zaragoza, 2009) of the text within radius words of each sentence.
-func (document *document) scoreContexts(query query, radius float64) []float64 {
-	saturation := float64(1.2)
-	scores := make([]float64, len(document.sentences))
-	frequencies := make([]float64, len(document.sentences))
-	for _, queryTerm := range slices.Concat(query.terms, query.bigrams) {
-		clear(frequencies)
-		for _, sentenceIndex := range queryTerm.sentenceIndexes {
-			start, end := document.findContext(sentenceIndex, radius)
-			for index := start; index < end; index++ {
-				frequencies[index]++
-			}
-		}
-		weight := document.weighQueryTerm(queryTerm)
-		for index, frequency := range frequencies {
-			scores[index] += weight * frequency / (frequency + saturation)
-		}
+// findContext returns the range of the sentences that start within the given word counts of a sentence's start.
+func (document *document) findContext(sentenceIndex int, wordCountBefore, wordCountAfter float64) (start, end int) {
+	findSentence := func(wordOffset float64) int {
+		return sort.Search(len(document.sentences), func(index int) bool { return document.sentences[index].wordOffset >= wordOffset })
 	}
-	return scores
-}
-
-// weighQueryTerm returns the inverse sentence frequency of a term, reduced for a word that names no topic.
-func (document *document) weighQueryTerm(queryTerm queryTerm) float64 {
-	count := float64(len(queryTerm.sentenceIndexes))
-	weight := math.Log(1 + float64(len(document.sentences))/(count+float64(1))*float64(0.3))
-	if !queryTerm.isTopical {
-		weight *= float64(0.8)
-	}
-	if queryTerm.isFraming {
-		weight *= float64(0.2)
-	}
-	if queryTerm.isBigram {
-		weight *= float64(0.3)
-	}
-	return weight
-}
-
-// weighAnswer favours a definition of the query's subject over a passing mention, a question or an agenda.
-func (document *document) weighAnswer(sentence *sentence, query query) float64 {
-	weight := 1 - float64(0.08)*(1-sentence.clarity)
-	if sentence.wordOffset < float64(0.03)*document.wordCount {
-		weight *= float64(0.8)
-	}
-	if slices.ContainsFunc(sentence.phrases, func(occurrence phraseOccurrence) bool {
-		return occurrence.isDefinition && !query.hasClass(lexicon.Reason|lexicon.Quantity) && query.isAbout(occurrence.phrase)
-	}) {
-		weight *= float64(1.5)
-	}
-	if query.hasClass(lexicon.Reason) && sentence.hasClass(lexicon.Reason) || query.hasClass(lexicon.Quantity) && sentence.hasClass(lexicon.Number) {
-		weight *= float64(1.15)
-	}
-	if sentence.isQuestion() {
-		weight *= float64(0.9)
-	}
-	return weight
-}
-
-// findContext returns the range of the sentences that start within radius words of a sentence's start.
-func (document *document) findContext(sentenceIndex int, radius float64) (start, end int) {
-	center := document.sentences[sentenceIndex].wordOffset
-	compareOffset := func(sentence sentence, offset float64) int { return cmp.Compare(sentence.wordOffset, offset) }
-	start, _ = slices.BinarySearchFunc(document.sentences, center-radius, compareOffset)
-	end, _ = slices.BinarySearchFunc(document.sentences, center+radius, compareOffset)
-	return start, max(end, sentenceIndex+1)
+	wordOffset := document.sentences[sentenceIndex].wordOffset
+	return findSentence(wordOffset - wordCountBefore), max(findSentence(wordOffset+wordCountAfter), sentenceIndex+1)
 }

@@ -58,12 +58,25 @@ func (document *document) capitalize(text string) string {
 func joinTexts(texts ...string) string {
 	result := ""
 	for _, text := range texts {
-		if result != "" && text != "" && isSpaceRequired(result, text) {
+		if isSpaceRequired(result, text) {
 			result += " "
 		}
 		result += text
 	}
 	return result
+}
+
+// isSpaceRequired is false next to an empty text, and between two pieces of Chinese or Japanese text.
+func isSpaceRequired(left, right string) bool {
+	lastCharacter, _ := utf8.DecodeLastRuneInString(left)
+	firstCharacter, _ := utf8.DecodeRuneInString(right)
+	endsWithFullWidthMark := strings.ContainsRune("。、，！？：；", lastCharacter)
+	return left != "" && right != "" && !endsWithFullWidthMark &&
+		(!isChineseOrJapanese(lastCharacter) || !isChineseOrJapanese(firstCharacter))
+}
+
+func isChineseOrJapanese(character rune) bool {
+	return character == 'ー' || unicode.In(character, unicode.Han, unicode.Hiragana, unicode.Katakana)
 }
 
 // formatSentences returns the sentences at sentenceIndexes as one paragraph.

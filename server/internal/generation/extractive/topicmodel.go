@@ -2,6 +2,13 @@ package extractive
 
 import "math"
 
+const (
+	// concentrationFactor is the strength of the Dirichlet prior, as a multiple of a chapter's expected term count.
+	concentrationFactor = 2
+	// cohesionWeight balances lexical cohesion against the cue scores in transitions.go.
+	cohesionWeight = 4
+)
+
 // topicModel measures lexical cohesion: how much more probable a chapter's terms are under a Dirichlet-multinomial
 // distribution of their own than under the distribution of the whole document.
 type topicModel struct {
@@ -19,17 +26,16 @@ type topicModel struct {
 func (document *document) newTopicModel(expectedChapterWordCount float64) *topicModel {
 	model := &topicModel{gains: make([][]float64, len(document.terms)), counts: make([]int32, len(document.terms))}
 	occurrenceCount := 0.0
-	isModelled := func(term term) bool { return term.isTopical || float64(0) > 0 }
 	for _, term := range document.terms {
-		if isModelled(term) {
+		if term.isTopical {
 			occurrenceCount += float64(len(term.sentenceIndexes))
 		}
 	}
 	expectedCount := max(1, occurrenceCount*expectedChapterWordCount/document.wordCount)
-	model.concentration = float64(2) * expectedCount
-	model.scale = float64(4) / math.Sqrt(expectedCount)
+	model.concentration = concentrationFactor * expectedCount
+	model.scale = cohesionWeight / math.Sqrt(expectedCount)
 	for termID, term := range document.terms {
-		if !isModelled(term) {
+		if !term.isTopical {
 			continue
 		}
 		priorCount := model.concentration * float64(len(term.sentenceIndexes)) / occurrenceCount

@@ -17,15 +17,30 @@ type usageTable struct {
 	byWord, byTerm   map[string]wordUsage
 	capitalizesNouns bool
 	isEnglish        bool
+	// hasOpenCompounds is true where two adjacent content words usually form one term.
+	hasOpenCompounds bool
+	// pairCounts counts adjacent terms.
+	pairCounts map[[2]string]int
 }
 
 func (document *document) countUsage() usageTable {
-	table := usageTable{byWord: map[string]wordUsage{}, byTerm: map[string]wordUsage{}, capitalizesNouns: document.lexicon.CapitalizesNouns, isEnglish: document.language == "en"}
+	table := usageTable{
+		byWord:           map[string]wordUsage{},
+		byTerm:           map[string]wordUsage{},
+		pairCounts:       map[[2]string]int{},
+		capitalizesNouns: document.lexicon.CapitalizesNouns,
+		isEnglish:        document.language == "en",
+		hasOpenCompounds: document.language == "en" || document.language == "vi",
+	}
 	for _, sentence := range document.sentences {
 		for index, token := range sentence.tokens {
-			if !token.Is(lexicon.Stop | lexicon.Punctuation | lexicon.Unspaced) {
-				table.byWord[token.Word] = table.byWord[token.Word].addOccurrence(sentence.tokens, index)
-				table.byTerm[token.Term] = table.byTerm[token.Term].addOccurrence(sentence.tokens, index)
+			if token.Is(lexicon.Stop | lexicon.Punctuation | lexicon.Unspaced) {
+				continue
+			}
+			table.byWord[token.Word] = table.byWord[token.Word].addOccurrence(sentence.tokens, index)
+			table.byTerm[token.Term] = table.byTerm[token.Term].addOccurrence(sentence.tokens, index)
+			if next := getToken(sentence.tokens, index+1); next.Term != "" && !table.hasOpenCompounds {
+				table.pairCounts[[2]string{token.Term, next.Term}]++
 			}
 		}
 	}
@@ -74,10 +89,16 @@ func (table usageTable) isNonNoun(token lexicon.Token) bool {
 	return usage.verbCount > usage.nounCount
 }
 
-// getToken returns tokens[index], or an empty Punctuation token outside the sentence.
-func getToken(tokens []lexicon.Token, index int) lexicon.Token {
-	if index < 0 || index >= len(tokens) {
-		return lexicon.Token{Class: lexicon.Punctuation}
+func (table usageTable) isPossibleNoun(token lexicon.Token) bool {
+	return isPhraseWord(token) && !table.isNonNoun(token)
+}
+
+// isCompound reports whether two adjacent words can belong to one noun phrase. Without open compounds, a pair that
+// occurs once is as likely to be a noun and its verb.
+func (table usageTable) isCompound(left, right lexicon.Token) bool {
+	if left.Is(lexicon.Unspaced) || right.Is(lexicon.Unspaced) {
+		return !right.Is(lexicon.Unspaced) || !left.Is(lexicon.Unspaced) || !right.HasSpaceBefore
 	}
-	return tokens[index]
+	return table.hasOpenCompounds || table.pairCounts[[2]string{left.Term, right.Term}] > 1 ||
+		(!table.capitalizesNouns && table.isCapitalized(left) && table.isCapitalized(right))
 }

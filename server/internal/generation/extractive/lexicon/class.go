@@ -13,6 +13,8 @@ const (
 	Filler
 	// Parenthetical is a filler when commas enclose it, such as "you know".
 	Parenthetical
+	// Repeatable is a word that grammar can double, as in "nous nous".
+	Repeatable
 	// Opener is a discourse marker that can be removed from the start of a sentence, such as "so".
 	Opener
 	// Anaphor refers to earlier text, such as "it".
@@ -69,6 +71,8 @@ const (
 	Abbreviation
 	// Overview asks for a summary, such as "main points".
 	Overview
+	// General is an abstract word that a question uses where the speaker used another, such as "strategy".
+	General
 	// Query frames a question without naming its topic, such as "explain" or "video".
 	Query
 
@@ -91,6 +95,7 @@ var classesByName = map[string]Class{
 	"verb":          Common,
 	"filler":        Filler | Stop,
 	"parenthetical": Parenthetical | Common,
+	"repeatable":    Repeatable,
 	"opener":        Opener | Stop,
 	"anaphor":       Anaphor | Stop,
 	"deictic":       Deictic | Common,
@@ -119,5 +124,6 @@ var classesByName = map[string]Class{
 	"number":        Number | Common,
 	"abbreviation":  Abbreviation | Common,
 	"overview":      Overview,
+	"general":       General,
 	"query":         Query,
 }

@@ -2,8 +2,9 @@
 //
 // Stemmers and stop words come from bleve where it has them. The model-written lists in words/ add the classes that no
 // library provides. Each line of a list is "name: entries", with "_" for a space inside an entry. The names are the
-// keys of classesByName and:
+// keys of classesByName, and these:
 //
+//	verb      Common words whose inflected forms are NonNoun
 //	label     the text that introduces a list of topics
 //	suffix    word endings that assign NonNoun
 //	particle  word endings that become a separate Postposition token, longest first
@@ -23,6 +24,9 @@ import (
 
 // maximumInflectionLength is the number of characters by which an inflected form can exceed its Common entry.
 const maximumInflectionLength = 3
+
+// minimumRootByteCount keeps short nouns such as "seed" and "table" from matching a suffix.
+const minimumRootByteCount = 4
 
 //go:embed words/*.txt
 var wordLists embed.FS
@@ -59,20 +63,21 @@ type expression struct {
 	class Class
 }
 
-var getLexicons = sync.OnceValue(func() map[string]*Lexicon {
-	lexicons := map[string]*Lexicon{"": newLexicon("")}
-	for _, code := range language.Codes {
-		lexicons[code] = newLexicon(code)
+// lexiconLoaders builds each lexicon on first use. The key "" is the lexicon for other languages.
+var lexiconLoaders = func() map[string]func() *Lexicon {
+	loaders := map[string]func() *Lexicon{}
+	for _, code := range append([]string{""}, language.Codes...) {
+		loaders[code] = sync.OnceValue(func() *Lexicon { return newLexicon(code) })
 	}
-	return lexicons
-})
+	return loaders
+}()
 
 // Get returns the lexicon of a language. For a code outside language.Codes, it has no words and stems by truncation.
 func Get(code string) *Lexicon {
-	if lexicon, isFound := getLexicons()[code]; isFound {
-		return lexicon
+	if loadLexicon, isFound := lexiconLoaders[code]; isFound {
+		return loadLexicon()
 	}
-	return getLexicons()[""]
+	return lexiconLoaders[""]()
 }
 
 func newLexicon(code string) *Lexicon {
@@ -166,6 +171,3 @@ func (lexicon *Lexicon) hasNonNounSuffix(word string) bool {
 		return hasSuffix && len(root) >= minimumRootByteCount
 	})
 }
-
-// minimumRootByteCount keeps short nouns such as "seed" and "table" from matching a suffix.
-const minimumRootByteCount = 4

@@ -81,8 +81,8 @@ func isThai(character rune) bool {
 	return character >= 'ก' && character <= '๛'
 }
 
-// IsUnspaced reports whether character belongs to a script that is written without spaces between words.
-func IsUnspaced(character rune) bool {
+// isUnspaced reports whether character belongs to a script that is written without spaces between words.
+func isUnspaced(character rune) bool {
 	return character >= 'ก' &&
 		unicode.In(character, unicode.Han, unicode.Hiragana, unicode.Katakana, unicode.Thai, unicode.Lao, unicode.Khmer, unicode.Myanmar)
 }

@@ -18,7 +18,7 @@ type Token struct {
 	// and Punctuation tokens, and for the last character of a longer Unspaced run.
 	Term string
 	// Offset is the byte offset of Text in the tokenized string.
-	Offset         int32
+	Offset         int
 	Class          Class
 	HasSpaceBefore bool
 }
@@ -45,7 +45,7 @@ func (lexicon *Lexicon) Tokenize(text string) []Token {
 			token = lexicon.classifyWord(word.text)
 			tokensByText[word.text] = token
 		}
-		token.Offset, token.HasSpaceBefore = int32(word.offset), word.offset > previousEnd //nolint:gosec // A transcript is far below 2 GiB.
+		token.Offset, token.HasSpaceBefore = word.offset, word.offset > previousEnd
 		if !token.HasSpaceBefore && previousEnd > 0 && slices.Contains(lexicon.particles, word.text) {
 			token.Class = Postposition | Stop
 		}
@@ -69,7 +69,7 @@ func (lexicon *Lexicon) classifyWord(text string) Token {
 	case unicode.Is(unicode.Hiragana, firstCharacter):
 		// Japanese writes particles and inflections in hiragana.
 		token.Class |= Unspaced | Stop
-	case IsUnspaced(firstCharacter) && !unicode.Is(unicode.Katakana, firstCharacter):
+	case isUnspaced(firstCharacter) && !unicode.Is(unicode.Katakana, firstCharacter):
 		token.Class |= Unspaced
 	default:
 		token.Term = lexicon.stemWord(word)
@@ -122,10 +122,11 @@ func (lexicon *Lexicon) classifyExpressions(tokens []Token) {
 
 // assignTerms removes the terms of Stop tokens and indexes Unspaced text as overlapping character bigrams.
 func assignTerms(text string, tokens []Token) {
+	// A change in runClasses marks the edge of a listed word.
+	const runClasses = Unspaced | Stop | Common | Query | Overview
 	continuesRun := func(index int) bool {
 		return index > 0 && index < len(tokens) && !tokens[index].HasSpaceBefore &&
-			tokens[index].Class&(Unspaced|Stop) == Unspaced &&
-			tokens[index].Class&(Unspaced|Stop|Common|Query|Overview) == tokens[index-1].Class&(Unspaced|Stop|Common|Query|Overview)
+			tokens[index].Class&runClasses == tokens[index-1].Class&runClasses
 	}
 	for index := range tokens {
 		token := &tokens[index]
@@ -135,7 +136,7 @@ func assignTerms(text string, tokens []Token) {
 		case !token.Is(Unspaced):
 		case continuesRun(index + 1):
 			next := tokens[index+1]
-			token.Term = text[token.Offset : int(next.Offset)+len(next.Text)]
+			token.Term = text[token.Offset : next.Offset+len(next.Text)]
 		case !continuesRun(index):
 			// An isolated character is usually a verb stem or a fragment.
 			token.Term = token.Word

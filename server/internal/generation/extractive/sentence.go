@@ -1,0 +1,48 @@
+package extractive
+
+import (
+	"slices"
+	"strings"
+
+	"dogear/server/internal/generation/extractive/lexicon"
+)
+
+// sentence is a cleaned sentence, which can span several segments. It has at least one word.
+type sentence struct {
+	tokens []lexicon.Token
+	// termIDs holds the term of each token that has one.
+	termIDs                        []int
+	phrases                        []phraseOccurrence
+	segmentIndex, lastSegmentIndex int
+	wordCount                      float64
+	// wordOffset is the number of words before the sentence.
+	wordOffset float64
+	// transitionScore is the evidence from pauses and cue words that the sentence starts a topic.
+	transitionScore float64
+	// disfluencyCount is the number of fillers and repetitions that were removed.
+	disfluencyCount int
+	// boundaryConfidence is 1 between sentence marks, and lower where a boundary was inferred.
+	boundaryConfidence float64
+	// clarity estimates, from 0 to 1, how well the sentence reads on its own.
+	clarity float64
+}
+
+// listDistinctTerms returns the sorted IDs of the sentence's terms.
+func (sentence *sentence) listDistinctTerms() []int {
+	return slices.Compact(slices.Sorted(slices.Values(sentence.termIDs)))
+}
+
+func (sentence *sentence) hasClass(class lexicon.Class) bool {
+	return containsClass(sentence.tokens, class)
+}
+
+func (sentence *sentence) hasPhrase(key string) bool {
+	return slices.ContainsFunc(sentence.phrases, func(occurrence phraseOccurrence) bool { return occurrence.key == key })
+}
+
+func (sentence *sentence) isQuestion() bool {
+	// Greek writes its question mark as a semicolon.
+	return sentence.tokens[len(sentence.tokens)-1].Word == ";" || slices.ContainsFunc(sentence.tokens, func(token lexicon.Token) bool {
+		return token.Is(lexicon.Punctuation) && strings.Contains("?؟", token.Word)
+	})
+}

@@ -1,0 +1,125 @@
+package extractive
+
+import (
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dogear/server/internal/generation"
+)
+
+func TestKeyPointsQuoteTheSegmentTheyCite(t *testing.T) {
+	source := newLecture(t)
+
+	summary := summarizeSource(t, source, 0)
+
+	require.GreaterOrEqual(t, len(summary.KeyPoints), minimumKeyPointCount)
+	for _, keyPoint := range summary.KeyPoints {
+		assert.Equal(t, source.Segments[keyPoint.SegmentIndex].Text, keyPoint.Text)
+	}
+}
+
+func TestKeyPointsExcludeSentencesThatNeedContext(t *testing.T) {
+	texts := listKeyPointTexts(summarizeSource(t, newLecture(t), 0))
+
+	assert.NotContains(t, texts, "They can be hidden by a thin bridge of snow.")
+	assert.NotContains(t, texts, "It is really quite something to see.")
+	assert.NotContains(t, texts, "Next, let's talk about the work of glaciers.")
+}
+
+func TestKeyPointsDoNotRepeatTheOverview(t *testing.T) {
+	summary := summarizeSource(t, newLecture(t), 0)
+
+	for _, text := range listKeyPointTexts(summary) {
+		assert.NotContains(t, summary.Overview, text)
+	}
+}
+
+func TestRepeatedSentenceIsOneKeyPoint(t *testing.T) {
+	const text = "A glacier is a mass of ice that flows slowly under its own weight."
+
+	summary := summarizeSource(t, newSource("en", slices.Repeat([]string{text}, 30)...), 0)
+
+	assert.Equal(t, []string{text}, listKeyPointTexts(summary))
+}
+
+func TestKeyPointsCoverEveryHourOfFour(t *testing.T) {
+	const hourMs = 3_600_000
+	source := newLongLecture(t, 240)
+
+	summary := summarizeSource(t, source, 0)
+
+	var hours []int
+	for _, keyPoint := range summary.KeyPoints {
+		hours = append(hours, source.Segments[keyPoint.SegmentIndex].StartMs/hourMs)
+	}
+	assert.Equal(t, []int{0, 1, 2, 3}, slices.Compact(hours))
+}
+
+func TestOverviewStartsWithTheSpeakersIntroduction(t *testing.T) {
+	summary := summarizeSource(t, newLecture(t), 0)
+
+	assert.Regexp(t, `^Today we look at how volcanoes, glaciers and wind form landscapes\. `, summary.Overview)
+}
+
+func TestOverviewListsMainTopics(t *testing.T) {
+	summary := summarizeSource(t, newLecture(t), 0)
+
+	assert.Regexp(t, `Main topics: .*glacier.*\.$`, summary.Overview)
+}
+
+func TestEachRegenerationSelectsOtherKeyPoints(t *testing.T) {
+	source := newLecture(t)
+
+	for variant := range 2 * variantCycleLength {
+		assert.NotEqual(t, summarizeSource(t, source, variant).KeyPoints, summarizeSource(t, source, variant+1).KeyPoints, "variant %d", variant)
+	}
+}
+
+func TestOneSentenceIsItsOwnSummary(t *testing.T) {
+	const text = "The meeting moves to Friday."
+
+	summary := summarizeSource(t, newSource("en", text), 0)
+
+	assert.Equal(t, text, summary.Overview)
+	assert.Equal(t, []string{text}, listKeyPointTexts(summary))
+}
+
+func TestTranscriptOfOnlyFillersIsQuoted(t *testing.T) {
+	assert.Equal(t, "Okay.", summarizeSource(t, newSource("en", "Okay."), 0).Overview)
+}
+
+func TestTranscriptWithoutSpeechIsTooShortToSummarize(t *testing.T) {
+	_, err := NewEngine().Summarize(t.Context(), generation.SummaryRequest{Source: newSource("en", "[Music]"), Language: "en"})
+
+	assert.ErrorIs(t, err, generation.ErrTranscriptTooShort)
+}
+
+func TestSummaryInAnotherLanguageIsRefused(t *testing.T) {
+	_, err := NewEngine().Summarize(t.Context(), generation.SummaryRequest{Source: newLecture(t), Language: "de"})
+
+	assert.ErrorIs(t, err, generation.ErrTranslationUnavailable)
+}
+
+func TestChaptersStartAtAnnouncedTopics(t *testing.T) {
+	chapters := NewEngine().FindChapters(newLecture(t))
+
+	require.Len(t, chapters, 3)
+	assert.Equal(t, []generation.Chapter{
+		{Title: "The work of glaciers", SegmentIndex: 15},
+		{Title: "The shapes of the desert", SegmentIndex: 29},
+	}, chapters[1:])
+}
+
+func TestChaptersFollowVocabularyWithoutAnnouncements(t *testing.T) {
+	lines := readLectureLines(t)
+	volcanoLines, glacierLines := lines[2:15], lines[16:29]
+
+	chapters := NewEngine().FindChapters(newSource("en", slices.Concat(volcanoLines, glacierLines)...))
+
+	require.Len(t, chapters, 2)
+	assert.Equal(t, len(volcanoLines), chapters[1].SegmentIndex)
+	assert.Regexp(t, `(?i)glacier`, chapters[1].Title)
+}
