@@ -47,7 +47,7 @@ export function waitForStatus(services: Services, itemId: string, status: ItemSt
 export function createFilePreview({ adapters }: TestDevice, durationSec = 120): ImportPreview {
   const uri = 'file:///picked/talk.mp4';
   adapters.files.contents.set(uri, new Uint8Array(1000));
-  const info = { mimeType: 'video/mp4', durationSec, hasVideo: true };
+  const info = { mimeType: 'video/mp4', durationSec, hasVideo: true } as const;
   return { sourceType: 'file', uri, info, title: 'Talk', durationSec, thumbnailUri: null };
 }
 

@@ -35,6 +35,7 @@ export function useStorageUsage(): { usage: StorageUsage | null; failure: Failur
   const [bytesByItemId, freeBytes] = data;
   const recordings = items
     .map((item) => ({ item, bytes: bytesByItemId.get(item.id) ?? 0 }))
+    .filter(({ bytes }) => bytes > 0)
     .sort((first, second) => second.bytes - first.bytes);
   const usedBytes = recordings.reduce((sum, { bytes }) => sum + bytes, 0);
   return { ...status, usage: { recordings, usedBytes, freeBytes } };

@@ -31,6 +31,7 @@ interface ItemRowProps {
 export const ItemRow = memo(function ItemRow({ item, period, onOpenMenu }: ItemRowProps): ReactElement {
   const { t, i18n } = useTranslation('library');
   const { width, fontScale } = useWindowDimensions();
+  const cardStyle = useCardStyle();
   const thumbnailUri = useThumbnailUri(item);
   const deleteItem = useDeleteItem();
   const retryItem = useRetryItem();
@@ -42,54 +43,57 @@ export const ItemRow = memo(function ItemRow({ item, period, onOpenMenu }: ItemR
 
   return (
     <SwipeToDelete recyclingKey={item.id} onDelete={() => deleteItem(item.id)}>
-      <View style={[useCardStyle(), styles.card]}>
-        <PressableView
-          onPress={() => router.push(`/item/${item.id}`)}
-          onLongPress={() => onOpenMenu(item.id)}
-          accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
-          onAccessibilityAction={() => deleteItem(item.id)}
-          style={styles.main}
-        >
-          <ThumbnailFrame
-            uri={thumbnailUri}
-            seed={item.id}
-            durationSec={item.durationSec}
-            width={width / fontScale < NARROW_WINDOW_WIDTH ? 72 : 100}
-            tiltDegrees={item.createdAt % 2 === 0 ? -1.5 : 1}
-          />
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-              {item.title}
-            </AppText>
-            <ItemCaption
-              sourceType={item.sourceType}
-              detail={new Date(item.createdAt).toLocaleString(i18n.language, dateFormat)}
+      {(isSwiping) => (
+        <View style={[cardStyle, styles.card]}>
+          <PressableView
+            disabled={isSwiping}
+            onPress={() => router.push(`/item/${item.id}`)}
+            onLongPress={() => onOpenMenu(item.id)}
+            accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
+            onAccessibilityAction={() => deleteItem(item.id)}
+            style={styles.main}
+          >
+            <ThumbnailFrame
+              uri={thumbnailUri}
+              seed={item.id}
+              durationSec={item.durationSec}
+              width={width / fontScale < NARROW_WINDOW_WIDTH ? 72 : 100}
+              tiltDegrees={item.createdAt % 2 === 0 ? -1.5 : 1}
             />
-            <ItemStatusLine
-              item={item}
-              style={{ marginRight: (isFailed ? 2 : 1) * TOUCH_TARGET_SIZE - CARD_PADDING }}
+            <View style={styles.texts}>
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {item.title}
+              </AppText>
+              <ItemCaption
+                sourceType={item.sourceType}
+                detail={new Date(item.createdAt).toLocaleString(i18n.language, dateFormat)}
+              />
+              <ItemStatusLine
+                item={item}
+                style={{ marginRight: (isFailed ? 2 : 1) * TOUCH_TARGET_SIZE - CARD_PADDING }}
+              />
+            </View>
+          </PressableView>
+          <View style={styles.actions}>
+            {isFailed && (
+              <IconButton
+                icon="refresh"
+                size={20}
+                color="primary"
+                label={t('actions.retryItem', { title: item.title })}
+                onPress={() => retryItem(item.id)}
+              />
+            )}
+            <IconButton
+              icon="ellipsis-horizontal"
+              size={20}
+              color="onSurfaceVariant"
+              label={t('actions.open', { title: item.title })}
+              onPress={() => onOpenMenu(item.id)}
             />
           </View>
-        </PressableView>
-        <View style={styles.actions}>
-          {isFailed && (
-            <IconButton
-              icon="refresh"
-              size={20}
-              color="primary"
-              label={t('actions.retryItem', { title: item.title })}
-              onPress={() => retryItem(item.id)}
-            />
-          )}
-          <IconButton
-            icon="ellipsis-horizontal"
-            size={20}
-            color="onSurfaceVariant"
-            label={t('actions.open', { title: item.title })}
-            onPress={() => onOpenMenu(item.id)}
-          />
         </View>
-      </View>
+      )}
     </SwipeToDelete>
   );
 });

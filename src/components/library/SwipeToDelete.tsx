@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,11 +14,13 @@ interface SwipeToDeleteProps {
   /** The list reuses a row for another item. The row closes when this value changes. */
   recyclingKey: string;
   onDelete(): void;
-  children: ReactNode;
+  /** The row disables its press while `isSwiping`, so that the release of a swipe does not open it. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 export function SwipeToDelete({ recyclingKey, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [recyclingKey]);
   useLayoutEffect(() => swipeable.current?.reset(), [recyclingKey]);
   return (
     <Swipeable
@@ -25,10 +28,12 @@ export function SwipeToDelete({ recyclingKey, onDelete, children }: SwipeToDelet
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={onDelete}
       containerStyle={styles.container}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

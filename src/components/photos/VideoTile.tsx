@@ -30,7 +30,12 @@ export function VideoTile({ video, isOpening, onPress }: VideoTileProps): ReactE
       style={styles.tile}
     >
       <View style={styles.picture}>
-        <Image alt="" source={{ uri: video.thumbnailUri }} recyclingKey={video.id} style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={{ uri: video.thumbnailUri }}
+          recyclingKey={video.id}
+          style={StyleSheet.absoluteFill}
+        />
         <AppText variant="label" maxFontSizeMultiplier={1.3} style={styles.duration}>
           {duration}
         </AppText>

@@ -1,4 +1,5 @@
 import type { FileStore } from '@/types/adapters/storage';
+import type { Item } from '@/types/item';
 
 export const ITEMS_DIRECTORY = 'items';
 
@@ -8,6 +9,11 @@ export function getItemDirectory(itemId: string): string {
 
 export function getThumbnailPath(itemId: string): string {
   return `${getItemDirectory(itemId)}/thumbnail.jpg`;
+}
+
+/** A restored backup has the records but no media files, so `mediaPath` alone is not enough. */
+export async function hasMediaFile(files: FileStore, { mediaPath }: Item): Promise<boolean> {
+  return mediaPath !== null && files.hasFile(mediaPath);
 }
 
 /** Returns the total size of each item directory, by item ID. */

@@ -76,8 +76,9 @@ export function createItemRemoval(
       const userId = session.store.getState().user?.id;
       const hiddenItems = userId ? items.listByUser(userId).filter((item) => item.isDeleted) : [];
       await enqueueFileTask(async () => {
-        const directoryIds = (await measureItemDirectories(adapters.files)).keys();
-        const ownerIds = new Set([...directoryIds, ...(await segments.listItemIds())]);
+        // The query goes first: the Library renders while it runs, and listing files blocks the JavaScript thread.
+        const transcriptIds = await segments.listItemIds();
+        const ownerIds = new Set([...transcriptIds, ...(await measureItemDirectories(adapters.files)).keys()]);
         for (const storedId of await items.listStoredIds()) ownerIds.delete(storedId);
         for (const orphanId of ownerIds) await deleteLocalData(orphanId);
       });

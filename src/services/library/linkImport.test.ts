@@ -1,8 +1,10 @@
 import { AppError } from '@/lib/appError';
 import type { ApiSchemas } from '@/types/api';
+import { isProcessing } from '@/types/item';
 import { CANNED_LINK_TRANSCRIPT } from '@test/backend/cannedResponses';
 import {
   createGate,
+  failTranscriberOnce,
   holdTranscriber,
   importFile,
   importLink,
@@ -108,6 +110,15 @@ describe('a link without subtitles', () => {
     const item = await waitForStatus(app.services, await importLink(app), 'ready');
     expect(item).toMatchObject({ transcriptSource: 'device', modelUsed: 'fast' });
     expect(await listTexts(app.services, item.id)).toHaveLength(69);
+  });
+
+  it('is downloaded again by Retry when its file is gone', async () => {
+    const app = await launchWithLinks({ hasSubtitles: false });
+    failTranscriberOnce(app, 0, new AppError('transcription_failed', 'The engine failed.'));
+    const { id } = await waitForStatus(app.services, await importLink(app), 'failed');
+    await app.adapters.files.deletePath('items');
+    await app.services.pipeline.retry(id);
+    expect(await waitForItem(app.services, id, (item) => !isProcessing(item))).toMatchObject({ status: 'ready' });
   });
 
   it('fails with no charge when its audio does not fit', async () => {

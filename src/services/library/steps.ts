@@ -4,6 +4,7 @@ import { needsTranscript, type Item } from '@/types/item';
 import type { ItemCharges } from './charges';
 import type { LibraryDependencies } from './dependencies';
 import { getMediaUri, transcribeOnDevice } from './deviceTranscription';
+import { hasMediaFile } from './itemFiles';
 import { downloadAudio, resolveLink } from './linkMedia';
 import type { MediaDownloads } from './mediaDownloads';
 import type { ProgressTracker } from './progress';
@@ -19,7 +20,7 @@ export function createStepRunner(
   progress: ProgressTracker,
   mediaDownloads: MediaDownloads,
 ): (itemId: string, signal: AbortSignal) => Promise<void> {
-  const { api, items, segments, settings, summaries, usage } = dependencies;
+  const { adapters, api, items, segments, settings, summaries, usage } = dependencies;
   const queue = createTranscriptionQueue();
 
   function getItem(itemId: string): Item {
@@ -29,7 +30,7 @@ export function createStepRunner(
   }
 
   async function fetchLink(itemId: string, signal: AbortSignal): Promise<void> {
-    await items.update(itemId, { status: 'fetching' });
+    await items.update(itemId, { status: 'fetching', mediaPath: null });
     const serverItem = await resolveLink(dependencies, getItem(itemId), signal);
     await items.update(itemId, { durationSec: serverItem.durationSec });
     throwIfAborted(signal);
@@ -84,7 +85,8 @@ export function createStepRunner(
       throwIfAborted(signal);
       try {
         if (!needsTranscript(item)) await summarize(itemId, signal);
-        else if (item.sourceType === 'link' && item.mediaPath === null) await fetchLink(itemId, signal);
+        else if (item.sourceType === 'link' && !(await hasMediaFile(adapters.files, item)))
+          await fetchLink(itemId, signal);
         else await transcribe(itemId, signal);
       } finally {
         progress.endStep(itemId);
