@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { chooseFile, SHORT_SAMPLE } from '../support/importMedia';
 import { downloadAndUseModel, getModelButton, getModelRow } from '../support/models';
 import { launchAsGuest, openTab, setPreviewOptions } from '../support/preview';
 
@@ -36,6 +37,22 @@ test('one model installed and one paused', async ({ page, t }) => {
   await page.reload();
   await getModelButton(page, t, 'resume', 'accurate').scrollIntoViewIfNeeded();
   await captureScreen(page, 'models-paused');
+});
+
+test('checking a download', async ({ page, t }) => {
+  await page.evaluate(() => (crypto.subtle.digest = () => new Promise(() => undefined)));
+  await getModelButton(page, t, 'download', 'balanced').click();
+  await expect(getModelRow(page, t, 'balanced')).toContainText(t('models:status.verifying'));
+  await captureScreen(page, 'models-verifying');
+});
+
+test('a better level is offered for the spoken language', async ({ page, t }) => {
+  await openTab(page, t, 'library');
+  await chooseFile(page, t, { sampleName: SHORT_SAMPLE });
+  await page.getByRole('button', { name: t('import:language.title') }).click();
+  await page.getByRole('radio', { name: /हिन्दी/ }).click();
+  await getModelButton(page, t, 'download', 'accurate').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'models-hint');
 });
 
 test('delete confirmation', async ({ page, t }) => {

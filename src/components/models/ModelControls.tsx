@@ -32,6 +32,7 @@ export function ModelControls({ quality, model, isActive }: ModelControlsProps):
       label={t('use')}
       aria-label={t('label.use', { name })}
       onPress={() => actions.activate(quality)}
+      style={styles.useButton}
     />
   );
   if (quality === 'fast') return selectionControl;
@@ -68,4 +69,5 @@ export function ModelControls({ quality, model, isActive }: ModelControlsProps):
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
   lastIcon: { marginRight: -SPACING.md },
+  useButton: { paddingHorizontal: SPACING.xl },
 });

@@ -5,7 +5,7 @@ import { Image } from 'expo-image';
 
 import type { FileStore, StoredFile } from '@/types/adapters/storage';
 
-import { resetCacheDirectories } from '../cacheDirectories';
+import { deleteCacheDirectories } from '../cacheDirectories';
 import { downloadFile } from './downloadFile';
 import { createParentDirectory, getDocumentFile, openFileReader, openFileWriter, requireFreeBytes } from './fileAccess';
 
@@ -32,7 +32,7 @@ export function createDeviceFileStore(): FileStore {
     computeSha256,
     deletePath: async (path) => deletePath(path),
     async clearCache() {
-      resetCacheDirectories();
+      deleteCacheDirectories();
       await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     },
   };

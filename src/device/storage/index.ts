@@ -4,7 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { StorageAdapters } from '@/types/adapters/storage';
 
-import { resetCacheDirectories } from '../cacheDirectories';
+import { deleteCacheDirectories } from '../cacheDirectories';
 import { createDeviceFileStore } from './fileStore';
 
 const DATABASE_NAME = 'dogear.db';
@@ -13,7 +13,7 @@ const DATABASE_NAME = 'dogear.db';
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 
 export function createDeviceStorageAdapters(): StorageAdapters {
-  resetCacheDirectories();
+  deleteCacheDirectories();
   return {
     keyValueStore: AsyncStorage,
     openSqlConnection: () => openDatabaseAsync(DATABASE_NAME),

@@ -1,4 +1,15 @@
-import { ADTS, MatroskaInputFormat, MP3, MP4, QTFF, WAVE, type Input, type InputFormat } from 'mediabunny';
+import {
+  ADTS,
+  EncodedPacketSink,
+  MatroskaInputFormat,
+  MP3,
+  MP4,
+  QTFF,
+  WAVE,
+  type Input,
+  type InputAudioTrack,
+  type InputFormat,
+} from 'mediabunny';
 
 import { AppError } from '@/lib/appError';
 import type { FileReader } from '@/types/adapters/storage';
@@ -42,7 +53,7 @@ export async function inspectMedia(
     throw new AppError('unsupported_format', 'iOS has no decoder for the codec vorbis.');
   }
 
-  const exactDurationSec = await measureDuration(input, reader, format);
+  const exactDurationSec = await measureDuration(input, reader, audioTrack);
   if (!(exactDurationSec > 0)) throw new AppError('no_audio', `The duration is ${exactDurationSec} s.`);
   const durationSec = Math.max(1, Math.ceil(exactDurationSec - ENCODER_PADDING_SEC));
   if (durationSec > MAX_DURATION_SEC) {
@@ -51,12 +62,21 @@ export async function inspectMedia(
   return { mimeType: getMimeType(format, hasVideo), durationSec, hasVideo };
 }
 
-async function measureDuration(input: Input, reader: FileReader, format: InputFormat): Promise<number> {
-  if (format === MP3) return sumFrameDurations(reader, parseMp3Frame, MAX_DURATION_SEC + 1);
+async function measureDuration(input: Input, reader: FileReader, audioTrack: InputAudioTrack): Promise<number> {
+  const format = await input.getFormat();
+  if (format === MP3 && (await isLayer3(audioTrack))) {
+    return sumFrameDurations(reader, parseMp3Frame, MAX_DURATION_SEC + 1);
+  }
   if (format === ADTS) return sumFrameDurations(reader, parseAdtsFrame, MAX_DURATION_SEC + 1);
   // Without cues, finding the last packet of a WebM file reads every cluster.
   const declaredDurationSec = format instanceof MatroskaInputFormat ? await input.getDurationFromMetadata() : null;
   return declaredDurationSec || input.computeDuration();
+}
+
+/** mediabunny's MP3 format also reads Layer II, which broadcasters save as `.mp3`. */
+async function isLayer3(track: InputAudioTrack): Promise<boolean> {
+  const packet = await new EncodedPacketSink(track).getFirstPacket();
+  return packet !== null && parseMp3Frame(new DataView(packet.data.buffer), packet.data.byteOffset) !== null;
 }
 
 function getMimeType(format: InputFormat, hasVideo: boolean): MediaInfo['mimeType'] {

@@ -1,6 +1,6 @@
 import { createFakeFileStore } from '@test/fakes/fileStore';
 import { generateMedia, getToneInput, getVideoInput } from '@test/media/generateMedia';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { AppError } from '@/lib/appError';
 import { getChargeMinutes } from '@/lib/time';
@@ -42,6 +42,7 @@ describe('inspect', () => {
   it.each([
     ['24-bit WAV', 'wav', `${AUDIO} -c:a pcm_s24le`],
     ['float WAV', 'wav', `${AUDIO} -c:a pcm_f32le`],
+    ['MPEG Layer II', 'mp2', AUDIO],
     ['5.1 audio', 'm4a', `${AUDIO} -af pan=5.1|FC=c0`],
     ['two audio tracks', 'mp4', `${VIDEO} ${AUDIO} -map 0 -map 1 -map 2`],
     ['fragmented MP4', 'mp4', `${AUDIO} -movflags frag_keyframe+empty_moov`],

@@ -5,7 +5,7 @@ import {
   findWholeWords,
   synthesizeSpeech,
 } from '@test/media/syntheticSpeech';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { toMilliseconds, toSampleCount } from './pcm';
 import { createTranscriber } from './transcriber';
