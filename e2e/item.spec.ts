@@ -85,6 +85,11 @@ test.describe('transcript', () => {
     await expect(activeSegment).toBeInViewport();
   });
 
+  test('opens at the moment and the query of a link', async ({ page, t }) => {
+    await page.goto(`/item/${await launchWithReadyItem(page, t)}?startMs=291000&query=algae`);
+    await expect(page.locator('[aria-current=true]').getByTestId('search-match')).toBeInViewport();
+  });
+
   test('wraps from the first match to the last', async ({ page, t }) => {
     await launchWithReadyItem(page, t);
     await searchTranscript(page, t, 'algae');

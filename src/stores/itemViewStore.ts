@@ -10,10 +10,16 @@ export interface ItemViewState {
   /** Null selects a stored summary. */
   chosenLang: string | null;
   isPlayerCompact: boolean;
+  transcriptQuery: string;
 }
 
 export type ItemViewStore = StoreApi<ItemViewState>;
 
 export function createItemViewStore(): ItemViewStore {
-  return createStore<ItemViewState>(() => ({ chosenTab: null, chosenLang: null, isPlayerCompact: false }));
+  return createStore<ItemViewState>(() => ({
+    chosenTab: null,
+    chosenLang: null,
+    isPlayerCompact: false,
+    transcriptQuery: '',
+  }));
 }

@@ -10,6 +10,9 @@ const TIME_UPDATE_INTERVAL_SEC = 0.25;
 const SAVE_DISTANCE_MS = 15_000;
 /** An item's duration is rounded up, so its media can end this much earlier. */
 const END_TOLERANCE_MS = 1000;
+/** Playback alone never moves this far between two updates. */
+const SEEK_DISTANCE_MS = 1000;
+const MAX_STALE_UPDATE_COUNT = 4;
 
 export interface PlaybackState {
   /** `detached` while there is no media. Seeking then moves only `positionMs`, which the transcript follows. */
@@ -40,6 +43,7 @@ export function createPlayback(initialPositionMs: number, onSavePosition: (posit
   }));
   let readyPlayer: VideoPlayer | null = null;
   let shouldPlayWhenReady = false;
+  let staleUpdateAllowance = 0;
   let savedPositionMs = initialPositionMs;
 
   function savePosition(): void {
@@ -56,7 +60,27 @@ export function createPlayback(initialPositionMs: number, onSavePosition: (posit
 
   function seekTo(positionMs: number): void {
     setPosition(Math.max(0, Math.round(positionMs)));
+    staleUpdateAllowance = MAX_STALE_UPDATE_COUNT;
     if (readyPlayer) readyPlayer.currentTime = store.getState().positionMs / 1000;
+  }
+
+  /** A seek is asynchronous on iOS, so the first updates after it can still report the old position. */
+  function handleTimeUpdate(positionMs: number): void {
+    const isFarFromTarget = Math.abs(positionMs - store.getState().positionMs) > SEEK_DISTANCE_MS;
+    if (isFarFromTarget && staleUpdateAllowance > 0) {
+      staleUpdateAllowance--;
+      return;
+    }
+    staleUpdateAllowance = 0;
+    setPosition(positionMs);
+  }
+
+  /** On iOS, setting the rate also starts a paused player. */
+  function applyRate(player: VideoPlayer, rate: number): void {
+    if (player.playbackRate === rate) return;
+    const { isPlaying } = store.getState();
+    player.playbackRate = rate;
+    if (!isPlaying) player.pause();
   }
 
   function play(): void {
@@ -73,9 +97,9 @@ export function createPlayback(initialPositionMs: number, onSavePosition: (posit
   function preparePlayer(player: VideoPlayer): void {
     readyPlayer = player;
     const { positionMs, rate } = store.getState();
-    player.currentTime = positionMs / 1000;
+    seekTo(positionMs);
     player.preservesPitch = true;
-    player.playbackRate = rate;
+    applyRate(player, rate);
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
     store.setState({ status: 'ready' });
     if (shouldPlayWhenReady) play();
@@ -89,7 +113,7 @@ export function createPlayback(initialPositionMs: number, onSavePosition: (posit
 
     const subscriptions = [
       player.addListener('statusChange', ({ status }) => applyStatus(status)),
-      player.addListener('timeUpdate', ({ currentTime }) => setPosition(Math.round(currentTime * 1000))),
+      player.addListener('timeUpdate', ({ currentTime }) => handleTimeUpdate(Math.round(currentTime * 1000))),
       player.addListener('playingChange', ({ isPlaying }) => {
         store.setState({ isPlaying });
         if (!isPlaying) savePosition();
@@ -124,7 +148,7 @@ export function createPlayback(initialPositionMs: number, onSavePosition: (posit
     },
     setRate(rate) {
       store.setState({ rate });
-      if (readyPlayer) readyPlayer.playbackRate = rate;
+      if (readyPlayer) applyRate(readyPlayer, rate);
     },
   };
 }

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { BottomInset } from '@/components/item/BottomInset';
 import { TabScrollView } from '@/components/item/TabScrollView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorCard } from '@/components/ui/ErrorCard';
@@ -71,6 +72,7 @@ export function ChatScreen(): ReactElement {
         {!isOnline && <NoticeCard tone="warning" icon="cloud-offline-outline" message={t('offline')} />}
         <ChatInput onSend={sendQuestion.mutate} />
       </View>
+      <BottomInset />
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ function ItemFrame({ item, children }: { item: Item; children: ReactNode }): Rea
 
   return (
     <ItemScreenContext value={itemScreen}>
-      <Screen>
+      <Screen edges={['top']}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           {isChatOpen ? (
             <ScreenHeader title={t('title')} />

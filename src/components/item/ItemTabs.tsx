@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -10,10 +10,13 @@ import { TranscriptTab } from '@/components/transcript/TranscriptTab';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsPro } from '@/hooks/useIsPro';
 import { useActiveTab, useItemScreen } from '@/hooks/useItemScreen';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { ITEM_TABS, type ItemTab } from '@/stores/itemViewStore';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
+
+import { BottomInset } from './BottomInset';
 
 interface ItemTabsProps {
   /** From the route. Either one opens the transcript. */
@@ -25,15 +28,16 @@ export function ItemTabs({ startMs, initialQuery = '' }: ItemTabsProps): ReactEl
   const { t } = useTranslation(['item', 'chat']);
   const { item, playback, viewStore } = useItemScreen();
   const activeTab = useActiveTab();
+  const isPro = useIsPro();
   const openChat = useOpenChat();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const [query, setQuery] = useState(initialQuery);
   const durationMs = item.durationSec * 1000;
 
   useLayoutEffect(() => {
     const hasPosition = Number.isFinite(Number(startMs));
     if (hasPosition) playback.seekTo(Math.min(Number(startMs), durationMs));
-    if (hasPosition || initialQuery !== '') viewStore.setState({ chosenTab: 'transcript' });
+    if (hasPosition || initialQuery !== '')
+      viewStore.setState({ chosenTab: 'transcript', transcriptQuery: initialQuery });
   }, [startMs, initialQuery, durationMs, playback, viewStore]);
 
   const selectTab = (tab: ItemTab): void => {
@@ -60,12 +64,13 @@ export function ItemTabs({ startMs, initialQuery = '' }: ItemTabsProps): ReactEl
         <View style={activeTab === 'quiz' ? styles.fill : styles.hidden}>
           <QuizTab />
         </View>
-        {activeTab === 'transcript' && <TranscriptTab query={query} onChangeQuery={setQuery} />}
+        {activeTab === 'transcript' && <TranscriptTab />}
         {hasBottomControls && item.transcriptVersion > 0 && (
           <FloatingButton icon="chatbubble-ellipses" label={t('chat:open')} isLabelVisible onPress={openChat} />
         )}
       </View>
       {hasBottomControls && <AdBanner />}
+      <BottomInset color={hasBottomControls && !isPro ? 'surface' : undefined} />
     </Screen>
   );
 }

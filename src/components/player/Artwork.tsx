@@ -10,7 +10,7 @@ export function Artwork({ item }: { item: Item }): ReactElement {
   const uri = useThumbnailUri(item);
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {uri ? <Image alt="" source={{ uri }} style={styles.image} /> : <WaveformArtwork seed={item.id} />}
+      {uri ? <Image accessibilityLabel="" source={{ uri }} style={styles.image} /> : <WaveformArtwork seed={item.id} />}
     </View>
   );
 }

@@ -7,17 +7,19 @@ import { MAX_PLAYER_HEIGHT } from './Player';
 
 const SHRINK_OFFSET = 32;
 
-/** Returns a scroll handler that shrinks the player when the content leaves its top and restores it on return. */
+/** Returns a scroll handler that shrinks the player while the content scrolls and restores it at the top. */
 export function useCompactPlayerOnScroll(): (event: NativeSyntheticEvent<NativeScrollEvent>) => void {
-  const { viewStore } = useItemScreen();
-  const hasLeftTop = useRef(false);
+  const { item, viewStore } = useItemScreen();
+  const previousOffset = useRef(0);
 
   return ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
     // Content that fits beside a compact player would jump back to its top and restore the player at once.
     const isLongContent = contentSize.height - layoutMeasurement.height > MAX_PLAYER_HEIGHT;
-    const shouldToggle = hasLeftTop.current ? contentOffset.y <= 0 : contentOffset.y > SHRINK_OFFSET && isLongContent;
-    if (!shouldToggle) return;
-    hasLeftTop.current = !hasLeftTop.current;
-    viewStore.setState({ isPlayerCompact: hasLeftTop.current });
+    const hasMoved = contentOffset.y !== previousOffset.current;
+    const hasReturnedToTop = contentOffset.y <= 0 && previousOffset.current > 0;
+    previousOffset.current = contentOffset.y;
+    if (hasMoved && isLongContent && contentOffset.y > SHRINK_OFFSET) viewStore.setState({ isPlayerCompact: true });
+    // The status card of an unfinished item needs the room.
+    if (hasReturnedToTop && item.status === 'ready') viewStore.setState({ isPlayerCompact: false });
   };
 }

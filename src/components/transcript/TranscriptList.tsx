@@ -8,7 +8,7 @@ import { useCompactPlayerOnScroll } from '@/components/player/useCompactPlayerOn
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
-import { useItemScreen } from '@/hooks/useItemScreen';
+import { useItemScreen, usePlaybackState } from '@/hooks/useItemScreen';
 import { isRightToLeftLang, isRightToLeftText } from '@/lib/textDirection';
 import { formatTimestamp } from '@/lib/time';
 import { getMatchSegmentIndex, listHighlights, type SearchResult } from '@/services/notes/transcriptSearch';
@@ -28,7 +28,7 @@ interface TranscriptListProps {
   onEditSegment?(segment: Segment): void;
 }
 
-/** Follows the current match during a search, and the playback position otherwise. */
+/** Follows the current match during a search, else the playback position, or the newest text before playback. */
 export function TranscriptList({
   segments,
   activeIndex,
@@ -39,8 +39,11 @@ export function TranscriptList({
   const { t } = useTranslation('item');
   const colors = useColors();
   const { item, playback } = useItemScreen();
+  const isGrowing = item.status === 'transcribing' && !item.isTranscribingAgain;
+  const isUnplayed = usePlaybackState((state) => state.positionMs === 0);
+  const followedIndex = isGrowing && isUnplayed ? segments.length - 1 : activeIndex;
   const isOnMatch = search !== null && matchIndex !== null;
-  const targetIndex = isOnMatch ? getMatchSegmentIndex(search, matchIndex) : activeIndex;
+  const targetIndex = isOnMatch ? getMatchSegmentIndex(search, matchIndex) : followedIndex;
   const resetKey = isOnMatch ? `${matchIndex}:${search.matchLength}` : 'playback';
   const { listRef, isFollowing, resumeFollowing, listProps } = useScrollToTarget(
     targetIndex,
@@ -52,7 +55,6 @@ export function TranscriptList({
   const direction = getDirectionStyles(
     item.sourceLang === null ? isRightToLeftText(segments[0]?.text ?? '') : isRightToLeftLang(item.sourceLang),
   );
-  const isGrowing = item.status === 'transcribing' && !item.isTranscribingAgain;
 
   function seekToSegment({ startMs }: Segment): void {
     Keyboard.dismiss();
@@ -93,7 +95,7 @@ export function TranscriptList({
             variant="secondary"
             isCompact
             icon="locate-outline"
-            label={t('transcript.follow', { time: formatTimestamp(segments[activeIndex]?.startMs ?? 0) })}
+            label={t('transcript.follow', { time: formatTimestamp(segments[followedIndex]?.startMs ?? 0) })}
             onPress={resumeFollowing}
             style={{ boxShadow: `0 4px 12px ${colors.scrim}` }}
           />

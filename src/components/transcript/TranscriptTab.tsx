@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { TabScrollView } from '@/components/item/TabScrollView';
 import { Card } from '@/components/ui/Card';
@@ -21,16 +22,11 @@ import { TranscriptSearchField } from './TranscriptSearchField';
 /** A player can land slightly before the time that it was asked to seek to. */
 const SEEK_TOLERANCE_MS = 50;
 
-interface TranscriptTabProps {
-  query: string;
-  onChangeQuery(query: string): void;
-}
-
-export function TranscriptTab(props: TranscriptTabProps): ReactElement {
+export function TranscriptTab(): ReactElement {
   const { t } = useTranslation('item');
   const { item } = useItemScreen();
   const segments = useTranscript(item.id);
-  if (segments && segments.length > 0) return <TranscriptContent {...props} segments={segments} />;
+  if (segments && segments.length > 0) return <TranscriptContent segments={segments} />;
 
   const emptyKey = item.failure?.code === 'no_speech' ? 'noSpeech' : 'empty';
   return (
@@ -52,13 +48,10 @@ export function TranscriptTab(props: TranscriptTabProps): ReactElement {
   );
 }
 
-function TranscriptContent({
-  segments,
-  query,
-  onChangeQuery,
-}: TranscriptTabProps & { segments: Segment[] }): ReactElement {
+function TranscriptContent({ segments }: { segments: Segment[] }): ReactElement {
   const { t } = useTranslation('item');
   const { item, viewStore } = useItemScreen();
+  const query = useStore(viewStore, (state) => state.transcriptQuery);
   const startTimesMs = useMemo(() => segments.map(({ startMs }) => startMs), [segments]);
   const activeIndex = usePlaybackState(({ positionMs }) =>
     Math.max(0, findFloorIndex(startTimesMs, positionMs + SEEK_TOLERANCE_MS)),
@@ -79,7 +72,7 @@ function TranscriptContent({
   function changeQuery(nextQuery: string): void {
     keepTabOpen();
     setCursor({ segmentIndex: activeIndex, stepCount: 0 });
-    onChangeQuery(nextQuery);
+    viewStore.setState({ transcriptQuery: nextQuery });
   }
 
   return (
