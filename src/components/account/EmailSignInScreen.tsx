@@ -32,7 +32,7 @@ export function EmailSignInScreen({ isAfterExpiredLink = false }: { isAfterExpir
 
   return (
     <AuthPage
-      title={isAfterExpiredLink ? t('errors:codes.sign_in_link_expired.title') : t('email.title')}
+      title={t(isAfterExpiredLink ? 'email.expiredTitle' : 'email.title')}
       message={isAfterExpiredLink ? t('errors:codes.sign_in_link_expired.message') : t('email.message')}
     >
       <TextField

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppLogo } from '@/components/ui/AppLogo';
 import { AppText } from '@/components/ui/AppText';
@@ -24,7 +25,7 @@ import { LegalLinks } from './LegalLinks';
 import { LibraryRedirect } from './LibraryRedirect';
 
 /** The illustration takes the height that the rest of the screen leaves, and is hidden below `minWidth`. */
-const ILLUSTRATION = { minWidth: 130, maxWidth: 300, otherContentHeight: 590, noticeHeight: 100 };
+const ILLUSTRATION = { minWidth: 130, maxWidth: 300, aspectRatio: 1.2, otherContentHeight: 530, noticeHeight: 110 };
 
 const METHOD_APPEARANCES: Record<SignInMethod, Partial<ButtonProps>> = {
   apple: { variant: 'inverse', icon: 'logo-apple' },
@@ -37,6 +38,7 @@ export function SignInScreen(): ReactElement {
   const router = useRouter();
   const goBack = useGoBack();
   const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   // The layout is that of the user who opened the screen, so that it does not change before the Library opens.
   const [currentUser] = useState(useUser());
   const isOnline = useIsOnline();
@@ -50,7 +52,9 @@ export function SignInScreen(): ReactElement {
   const failure = error ? toFailure(error) : !isOnline && !deletionStatus ? ({ code: 'offline' } as const) : null;
   const noticeCount = [failure, deletionStatus].filter(Boolean).length;
   const usedHeight = (ILLUSTRATION.otherContentHeight + noticeCount * ILLUSTRATION.noticeHeight) * fontScale;
-  const illustrationWidth = Math.min(ILLUSTRATION.maxWidth, (height - usedHeight) * 1.2);
+  const freeHeight = height - insets.top - insets.bottom - usedHeight;
+  const illustrationWidth = Math.min(ILLUSTRATION.maxWidth, freeHeight * ILLUSTRATION.aspectRatio);
+  const hasIllustration = illustrationWidth >= ILLUSTRATION.minWidth;
 
   const renderMethod = (method: SignInMethod): ReactElement => (
     <Button
@@ -74,8 +78,8 @@ export function SignInScreen(): ReactElement {
               Dogear
             </AppText>
           </View>
-          {illustrationWidth >= ILLUSTRATION.minWidth && <NotesIllustration width={illustrationWidth} />}
-          <AppText variant="title" align="center" style={styles.tagline}>
+          {hasIllustration && <NotesIllustration width={illustrationWidth} />}
+          <AppText variant={hasIllustration ? 'title' : 'readingStrong'} align="center" style={styles.tagline}>
             {t(!currentUser ? 'signIn.tagline' : currentUser.isGuest ? 'signIn.guestTagline' : 'signIn.expiredTagline')}
           </AppText>
         </View>
