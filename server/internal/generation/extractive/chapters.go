@@ -37,8 +37,7 @@ type boundary struct {
 	cueScore      float64
 }
 
-// segmentTopics finds the most probable chapters by dynamic programming, as in Bayesian topic segmentation (Eisenstein
-// and Barzilay). A chapter scores its lexical cohesion, the cues at its start and a log-normal prior on its length.
+// segmentTopics finds chapters by Bayesian topic segmentation (Eisenstein and Barzilay).
 func (document *document) segmentTopics() []chapter {
 	if len(document.sentences) == 0 {
 		return nil
@@ -46,30 +45,32 @@ func (document *document) segmentTopics() []chapter {
 	expectedCount := chapterCountFactor * math.Sqrt(document.getSpokenMinutes())
 	expectedWordCount := max(minimumExpectedChapterWordCount, document.wordCount/expectedCount)
 	boundaries := document.listBoundaries(expectedWordCount / boundariesPerChapter)
+	candidates := document.listCandidateChapters(boundaries, expectedWordCount)
+	sentenceIndexes := selectBoundaries(boundaries, computeBoundaryProbabilities(candidates, len(boundaries)))
+	chapters := make([]chapter, len(sentenceIndexes)-1)
+	for index := range chapters {
+		chapters[index] = chapter{startIndex: sentenceIndexes[index], endIndex: sentenceIndexes[index+1]}
+	}
+	return chapters
+}
+
+// listCandidateChapters scores each possible chapter by its lexical cohesion, the cues at its start and a log-normal
+// prior on its length.
+func (document *document) listCandidateChapters(boundaries []boundary, expectedWordCount float64) []candidateChapter {
 	chapterCost := getChapterCost(boundaries, expectedWordCount)
 	model := document.newTopicModel(expectedWordCount)
-	// bestScores[end] is the score of the best segmentation up to boundaries[end], whose last chapter starts at bestStarts[end].
-	bestScores := make([]float64, len(boundaries))
-	bestStarts := make([]int, len(boundaries))
+	var candidates []candidateChapter
 	for end := 1; end < len(boundaries); end++ {
-		bestScores[end] = math.Inf(-1)
 		model.reset()
 		for start, relativeLength := end-1, 0.0; start >= 0 && relativeLength <= maximumRelativeLength; start-- {
 			model.addSentences(document.sentences[boundaries[start].sentenceIndex:boundaries[start+1].sentenceIndex])
 			relativeLength = (boundaries[end].wordOffset - boundaries[start].wordOffset) / expectedWordCount
 			logLength := math.Log(relativeLength)
-			score := bestScores[start] + model.getScore() + boundaries[start].cueScore - logLength*logLength - chapterCost
-			if score > bestScores[end] {
-				bestScores[end], bestStarts[end] = score, start
-			}
+			logProbability := model.getScore() + boundaries[start].cueScore - logLength*logLength - chapterCost
+			candidates = append(candidates, candidateChapter{start: start, end: end, logProbability: logProbability})
 		}
 	}
-	var chapters []chapter
-	for end := len(boundaries) - 1; end > 0; end = bestStarts[end] {
-		chapters = append(chapters, chapter{startIndex: boundaries[bestStarts[end]].sentenceIndex, endIndex: boundaries[end].sentenceIndex})
-	}
-	slices.Reverse(chapters)
-	return chapters
+	return candidates
 }
 
 // listBoundaries returns the document's start, the best boundary in each block of blockWordCount words, and its end.

@@ -108,8 +108,9 @@ func (document *document) listQuotedSentences(bestIndex int) []int {
 // continuesStatement reports whether a sentence answers, completes or elaborates the one before it.
 func (document *document) continuesStatement(sentenceIndex int) bool {
 	previous, sentence := &document.sentences[sentenceIndex-1], &document.sentences[sentenceIndex]
-	isLinked := previous.isQuestion() || previous.wordCount < minimumClearWordCount ||
-		sentence.hasClass(lexicon.Anaphor|lexicon.Additive) && !sentence.hasClass(lexicon.Subordinator) || sharesTerm(previous.tokens, sentence.tokens)
+	refersBack := sentence.hasClass(lexicon.Anaphor|lexicon.Additive) && !sentence.hasClass(lexicon.Subordinator)
+	isLinked := previous.isQuestion() || previous.wordCount < minimumClearWordCount || refersBack ||
+		sharesTerm(previous.tokens, sentence.tokens)
 	return isLinked && !sentence.hasClass(lexicon.Announcement)
 }
 

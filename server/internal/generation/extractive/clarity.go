@@ -140,6 +140,7 @@ func isMainClause(tokens []lexicon.Token, usage usageTable) bool {
 		}
 		hasVerb = hasVerb || token.Is(lexicon.Auxiliary|lexicon.Preverb|lexicon.Postposition) || usage.isNonNoun(token)
 	}
-	isDependent := commaCount == 0 && tokens[0].Is(lexicon.Subordinator|lexicon.Preposition|lexicon.Auxiliary|lexicon.Interrogative)
+	const dependentClasses = lexicon.Subordinator | lexicon.Preposition | lexicon.Auxiliary | lexicon.Interrogative
+	isDependent := commaCount == 0 && tokens[0].Is(dependentClasses)
 	return hasVerb && !isDependent && commaCount <= maximumCommaCount
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"strings"
 	"unicode/utf8"
 
 	"dogear/server/internal/generation/extractive/lexicon"
@@ -117,10 +118,14 @@ func selectDistinctPhrases(ranked []rankedPhrase, limit int, isEligible func(*ph
 	return selected
 }
 
-// isRelated reports whether two phrases share a term, or start alike, as a misspelling or a derived word does.
+// isRelated reports whether two phrases share a term, or one is a compound, derivation or misspelling of the other.
 func (phrase *phrase) isRelated(other *phrase) bool {
 	startsAlike := countSharedPrefixCharacters(phrase.tokens[0].Word, other.tokens[0].Word) >= relatedPrefixLength
-	return startsAlike || phrase.key == other.key || sharesTerm(phrase.tokens, other.tokens)
+	text, otherText := phrase.getText(), other.getText()
+	// Katakana compounds have no boundary between their words.
+	isNested := strings.ContainsFunc(text, isChineseOrJapanese) &&
+		(strings.Contains(text, otherText) || strings.Contains(otherText, text))
+	return startsAlike || isNested || phrase.key == other.key || sharesTerm(phrase.tokens, other.tokens)
 }
 
 func listPhraseTexts(phrases []rankedPhrase) []string {

@@ -26,9 +26,9 @@ func (document *document) isInOtherLanguage(message string, query query) bool {
 	if slices.Contains(language.Codes, document.language) && slices.ContainsFunc(language.Codes, isBetterMatch) {
 		return true
 	}
-	// Detection names the nearest of language.Codes, which says nothing against a transcript in another language.
 	code, isReliable := language.Detect(message)
 	transcriptCode := document.language
+	// Detect names the nearest of language.Codes, so a transcript in another language needs the same mapping.
 	if !slices.Contains(language.Codes, transcriptCode) {
 		transcriptCode, _ = language.Detect(document.formatSentences(document.selectOverview()...))
 	}

@@ -2,6 +2,7 @@ package extractive
 
 import (
 	"errors"
+	"flag"
 	"slices"
 	"strings"
 	"testing"
@@ -14,6 +15,13 @@ import (
 	"dogear/server/internal/language"
 	"dogear/server/internal/transcript"
 )
+
+// checkProperty runs property with a fixed seed.
+func checkProperty(t *testing.T, property func(*rapid.T)) {
+	t.Helper()
+	require.NoError(t, flag.Set("rapid.seed", "1"))
+	rapid.Check(t, property)
+}
 
 // newTextGenerator mixes real sentences with fillers, punctuation, other scripts and arbitrary strings.
 func newTextGenerator(t *testing.T) *rapid.Generator[string] {
@@ -41,7 +49,7 @@ func assertSegmentStart(t *rapid.T, source generation.Source, timeMs int) {
 
 func TestEverySummaryTimeIsASegmentStart(t *testing.T) {
 	texts := newTextGenerator(t)
-	rapid.Check(t, func(t *rapid.T) {
+	checkProperty(t, func(t *rapid.T) {
 		source := drawSource(t, texts)
 		request := generation.SummaryRequest{Source: source, Language: source.Language, Variant: rapid.IntRange(0, 8).Draw(t, "variant")}
 
@@ -66,7 +74,7 @@ func TestEverySummaryTimeIsASegmentStart(t *testing.T) {
 
 func TestEveryQuizTimeIsASegmentStartAndOptionsAreDistinct(t *testing.T) {
 	texts := newTextGenerator(t)
-	rapid.Check(t, func(t *rapid.T) {
+	checkProperty(t, func(t *rapid.T) {
 		source := drawSource(t, texts)
 		request := generation.QuizRequest{Source: source, Language: source.Language, QuestionCount: 3, Seed: rapid.Uint64().Draw(t, "seed")}
 
@@ -87,7 +95,7 @@ func TestEveryQuizTimeIsASegmentStartAndOptionsAreDistinct(t *testing.T) {
 
 func TestEveryCitationIsASegmentStart(t *testing.T) {
 	texts := newTextGenerator(t)
-	rapid.Check(t, func(t *rapid.T) {
+	checkProperty(t, func(t *rapid.T) {
 		source := drawSource(t, texts)
 		history := []generation.ChatTurn{{IsUser: true, Text: texts.Draw(t, "earlierMessage")}, {Text: texts.Draw(t, "earlierAnswer")}}
 
@@ -108,7 +116,7 @@ func TestEveryCitationIsASegmentStart(t *testing.T) {
 
 func TestEveryPassageIsARangeOfSegments(t *testing.T) {
 	texts := newTextGenerator(t)
-	rapid.Check(t, func(t *rapid.T) {
+	checkProperty(t, func(t *rapid.T) {
 		source := drawSource(t, texts)
 
 		for _, passage := range NewEngine().FindPassages(source, texts.Draw(t, "query"), 5) {

@@ -99,6 +99,9 @@ func (table usageTable) isCompound(left, right lexicon.Token) bool {
 	if left.Is(lexicon.Unspaced) || right.Is(lexicon.Unspaced) {
 		return !right.Is(lexicon.Unspaced) || !left.Is(lexicon.Unspaced) || !right.HasSpaceBefore
 	}
+	if left.Word == right.Word {
+		return false
+	}
 	return table.hasOpenCompounds || table.pairCounts[[2]string{left.Term, right.Term}] > 1 ||
 		(!table.capitalizesNouns && table.isCapitalized(left) && table.isCapitalized(right))
 }
