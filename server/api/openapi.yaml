@@ -24,7 +24,8 @@ paths:
     post:
       operationId: sendSignInLink
       summary: Emails a single-use link that expires in 15 minutes. The response is the same for any address.
-      security: []
+      # A guest sends its token, since /auth/verify refuses a guest any link that it did not request.
+      security: [{ bearerAuth: [] }, {}]
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/SignInLinkRequest' } } }

@@ -29,10 +29,16 @@ func (c *Client) SignInAsGuest() {
 	c.Session = Decode[api.Session](c.Post("/auth/guest", api.Device{DeviceID: c.DeviceID, TimeZone: c.TimeZone}))
 }
 
-// RequestLinkToken asks for a sign-in email and returns the token of its link.
+// RequestLinkToken is RequestLinkTokenAs for a new device that is not signed in.
 func (s *Server) RequestLinkToken(email string) string {
 	s.t.Helper()
-	s.NewClient().Post("/auth/email", api.SignInLinkRequest{Email: email}).RequireStatus(http.StatusNoContent)
+	return s.RequestLinkTokenAs(s.NewClient(), email)
+}
+
+// RequestLinkTokenAs asks for a sign-in email with the client's token and returns the token of its link.
+func (s *Server) RequestLinkTokenAs(client *Client, email string) string {
+	s.t.Helper()
+	client.Post("/auth/email", api.SignInLinkRequest{Email: email}).RequireStatus(http.StatusNoContent)
 	link, err := url.Parse(s.Inbox.ListMessages(email)[0].Link)
 	require.NoError(s.t, err)
 	return link.Query().Get("token")
@@ -46,7 +52,7 @@ func (c *Client) VerifyLinkToken(token string) Response {
 // SignInWithEmail replaces the client's session with one of the account that owns email.
 func (s *Server) SignInWithEmail(client *Client, email string) {
 	s.t.Helper()
-	client.Session = Decode[api.Session](client.VerifyLinkToken(s.RequestLinkToken(email)))
+	client.Session = Decode[api.Session](client.VerifyLinkToken(s.RequestLinkTokenAs(client, email)))
 }
 
 // GrantPro entitles the client's user for duration.

@@ -28,13 +28,19 @@ const (
 )
 
 type signInLink struct {
-	TokenHash []byte `gorm:"primaryKey"`
-	Email     string
-	ExpiresAt time.Time
+	TokenHash   []byte `gorm:"primaryKey"`
+	Email       string
+	ExpiresAt   time.Time
+	RequesterID *uuid.UUID
+}
+
+func (l signInLink) isRequestedBy(userID uuid.UUID) bool {
+	return l.RequesterID != nil && *l.RequesterID == userID
 }
 
 // SendSignInLink emails a single-use link. It reads no account, so its result cannot reveal whether one exists.
-func (s *Service) SendSignInLink(ctx context.Context, address, language string) error {
+// current is the user who is signed in on the device, or nil.
+func (s *Service) SendSignInLink(ctx context.Context, address, language string, current *account.User) error {
 	email, ok := normalizeEmail(address)
 	if !ok {
 		return apierror.New(api.ErrorCodeInvalidEmail, "email is not a single address of the form name@example.org")
@@ -44,6 +50,9 @@ func (s *Service) SendSignInLink(ctx context.Context, address, language string) 
 	}
 	token := rand.Text()
 	link := signInLink{TokenHash: hashLinkToken(token), Email: email, ExpiresAt: s.Now().Add(signInLinkLifetime)}
+	if current != nil {
+		link.RequesterID = &current.ID
+	}
 	if err := s.DB.WithContext(ctx).Create(&link).Error; err != nil {
 		return fmt.Errorf("insert sign-in link: %w", err)
 	}
@@ -54,7 +63,10 @@ func (s *Service) SendSignInLink(ctx context.Context, address, language string) 
 	return nil
 }
 
-// SignInWithEmail consumes the token of a link. current is the user who is signed in on the device, or nil.
+// SignInWithEmail consumes the token of a link. current is as in SendSignInLink.
+//
+// A guest can use only a link that it requested. Otherwise anyone could send a guest the link to their own account,
+// and opening it would move the guest's items and subscription there.
 func (s *Service) SignInWithEmail(ctx context.Context, token string, device Device, current *account.User) (Credentials, error) {
 	return s.signIn(ctx, device, current, func(tx *gorm.DB) (account.User, error) {
 		var link signInLink
@@ -64,6 +76,9 @@ func (s *Service) SignInWithEmail(ctx context.Context, token string, device Devi
 		}
 		if result.RowsAffected == 0 {
 			return account.User{}, apierror.New(api.ErrorCodeSignInLinkExpired, "the link is unknown, used or expired")
+		}
+		if current != nil && current.IsGuest() && !link.isRequestedBy(current.ID) {
+			return account.User{}, apierror.New(api.ErrorCodeSignInLinkExpired, "the link was not requested by this guest")
 		}
 		return s.upsertUserByEmail(tx, link.Email)
 	})

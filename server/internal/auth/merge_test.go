@@ -83,3 +83,26 @@ func TestRevokedTokenDoesNotPreventASignIn(t *testing.T) {
 
 	client.VerifyLinkToken(server.RequestLinkToken("user@example.org")).RequireStatus(http.StatusOK)
 }
+
+func TestLinkRequestedByAnotherUserCannotTakeAGuestsItems(t *testing.T) {
+	server := apptest.Start(t)
+	guest := server.NewGuest()
+	itemID := guest.CreateItem(apptest.NewTranscript())
+
+	for _, requester := range []*apptest.Client{server.NewClient(), server.NewGuest()} {
+		response := guest.VerifyLinkToken(server.RequestLinkTokenAs(requester, "other@example.org"))
+
+		response.RequireError(http.StatusGone, api.ErrorCodeSignInLinkExpired)
+		guest.Get(apptest.GetItemPath(itemID)).RequireStatus(http.StatusOK)
+	}
+}
+
+func TestLinkRefusedOnAnotherGuestsDeviceStillWorksForItsRequester(t *testing.T) {
+	server := apptest.Start(t)
+	requester := server.NewGuest()
+	token := server.RequestLinkTokenAs(requester, "user@example.org")
+
+	server.NewGuest().VerifyLinkToken(token).RequireStatus(http.StatusGone)
+
+	requester.VerifyLinkToken(token).RequireStatus(http.StatusOK)
+}

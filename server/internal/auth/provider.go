@@ -36,7 +36,7 @@ type identityRow struct {
 
 func (identityRow) TableName() string { return "identities" }
 
-// SignInWithApple signs in the account of an Apple identity token. current is as in SignInWithEmail.
+// SignInWithApple signs in the account of an Apple identity token. current is as in SendSignInLink.
 func (s *Service) SignInWithApple(ctx context.Context, assertion Assertion, device Device, current *account.User) (Credentials, error) {
 	verified, err := verifyAssertion(ctx, s.Providers.Apple, assertion)
 	if err != nil {
@@ -48,7 +48,7 @@ func (s *Service) SignInWithApple(ctx context.Context, assertion Assertion, devi
 	})
 }
 
-// SignInWithGoogle signs in the account of a Google ID token. current is as in SignInWithEmail.
+// SignInWithGoogle signs in the account of a Google ID token. current is as in SendSignInLink.
 func (s *Service) SignInWithGoogle(ctx context.Context, assertion Assertion, device Device, current *account.User) (Credentials, error) {
 	verified, err := verifyAssertion(ctx, s.Providers.Google, assertion)
 	if err != nil {

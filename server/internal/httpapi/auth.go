@@ -32,7 +32,7 @@ func (h *AuthHandler) SignInAsGuest(ctx context.Context, request api.SignInAsGue
 // SendSignInLink implements POST /auth/email.
 func (h *AuthHandler) SendSignInLink(ctx context.Context, request api.SendSignInLinkRequestObject) (api.SendSignInLinkResponseObject, error) {
 	language := getOrDefault(request.Body.UILang, api.SignInLinkRequestUILangEn)
-	if err := h.auth.SendSignInLink(ctx, request.Body.Email, string(language)); err != nil {
+	if err := h.auth.SendSignInLink(ctx, request.Body.Email, string(language), findCurrentUser(ctx)); err != nil {
 		return nil, err
 	}
 	return api.SendSignInLink204Response{}, nil
