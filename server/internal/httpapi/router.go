@@ -1,7 +1,7 @@
 // Package httpapi implements the operations of api/openapi.yaml on Gin.
 //
 // A request passes through logging, authentication, rate limiting, the body limit and schema validation, in that
-// order. A handler returns an error and writeError turns it into the response.
+// order. A handler returns an error and WriteError turns it into the response.
 package httpapi
 
 import (
@@ -10,9 +10,7 @@ import (
 	"log/slog"
 	"net/http"
 
-	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
-	ginmiddleware "github.com/oapi-codegen/gin-middleware"
 
 	"dogear/server/api"
 	"dogear/server/internal/account"
@@ -76,11 +74,7 @@ func NewRouter(handlers Handlers, options RouterOptions) (*gin.Engine, error) {
 		authenticateRequests(spec, options.Authenticator),
 		limitRequestRate(options.Limiter),
 		limitRequestBody,
-		ginmiddleware.OapiRequestValidatorWithOptions(spec, &ginmiddleware.Options{
-			ErrorHandler: writeValidationError,
-			// authenticateRequests has applied the security requirements, before the body was read.
-			Options: openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
-		}))
+		validateRequests(spec))
 	strictHandler := api.NewStrictHandlerWithOptions(handlers, []api.StrictMiddlewareFunc{prepareHandlerContext},
 		api.StrictGinServerOptions{
 			RequestErrorHandlerFunc:  func(c *gin.Context, err error) { writeValidationError(c, err.Error(), http.StatusBadRequest) },
