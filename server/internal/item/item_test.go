@@ -3,6 +3,8 @@ package item_test
 import (
 	"fmt"
 	"net/http"
+	"slices"
+	"strings"
 	"testing"
 	"time"
 
@@ -75,7 +77,7 @@ func TestTextIsStoredVerbatim(t *testing.T) {
 	assert.Equal(t, uploaded, apptest.Decode[api.Transcript](getTranscript(guest, itemID)))
 }
 
-func TestUntidySegmentsAreNormalized(t *testing.T) {
+func TestMalformedSegmentsAreNormalized(t *testing.T) {
 	guest := apptest.Start(t).NewGuest()
 	uploaded := apptest.NewTranscript()
 	uploaded.Title = "Ti\x00tle"
@@ -102,6 +104,15 @@ func TestBlankTranscriptIsRefusedAndStaysRefundable(t *testing.T) {
 	guest.PutTranscript(itemID, apptest.NewTranscript(" ")).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 
 	guest.Refund(itemID).RequireStatus(http.StatusOK)
+}
+
+func TestTranscriptWithMoreTextThanItsDurationCanHoldIsRefused(t *testing.T) {
+	guest := apptest.Start(t).NewGuest()
+	itemID := uuid.New()
+	guest.Charge(itemID, 2).RequireStatus(http.StatusOK)
+	uploaded := apptest.NewTranscript(slices.Repeat([]string{strings.Repeat("word ", 1000)}, 20)...)
+
+	guest.PutTranscript(itemID, uploaded).RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodeRequestTooLarge)
 }
 
 func TestFourHourTranscriptIsStoredWhole(t *testing.T) {

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -21,6 +22,13 @@ import (
 // maxOverrunSec is how far past the duration a segment may start before it needs more charged minutes. Subtitles
 // and container headers are not exact.
 const maxOverrunSec = 60
+
+// These bound the memory and time that generation spends on each charged minute. Fast speech has about 25 characters
+// a second, and baseCharacterLimit leaves room for edits to a short recording.
+const (
+	maxCharactersPerSec = 50
+	baseCharacterLimit  = 20_000
+)
 
 // Upload is a transcript from a device.
 type Upload struct {
@@ -49,6 +57,9 @@ func (r *Repository) SaveTranscript(ctx context.Context, userID, itemID uuid.UUI
 		if item.IsLink() && item.DurationSec > 0 {
 			upload.DurationSec = item.DurationSec
 		}
+		if err := validateTextLength(upload); err != nil {
+			return err
+		}
 		if err := useChargeForUpload(tx, item, upload); err != nil {
 			return err
 		}
@@ -76,6 +87,18 @@ func (r *Repository) lockOrCreateItem(tx *gorm.DB, userID, itemID uuid.UUID) (It
 		return Item{}, fmt.Errorf("insert item %s: %w", itemID, err)
 	}
 	return lockItem(tx, userID, itemID)
+}
+
+func validateTextLength(upload Upload) error {
+	characterCount := 0
+	for _, segment := range upload.Segments {
+		characterCount += utf8.RuneCountInString(segment.Text)
+	}
+	if limit := baseCharacterLimit + maxCharactersPerSec*upload.DurationSec; characterCount > limit {
+		return apierror.New(api.ErrorCodeRequestTooLarge,
+			"segments has %d characters; the limit for durationSec=%d is %d", characterCount, upload.DurationSec, limit)
+	}
+	return nil
 }
 
 func useChargeForUpload(tx *gorm.DB, item Item, upload Upload) error {
