@@ -58,10 +58,13 @@ type Service struct {
 func (s *Service) DeleteItem(ctx context.Context, userID, itemID uuid.UUID) error {
 	return s.runDeletion(ctx, userID, func(tx *gorm.DB, _ account.User) error {
 		itemCount, err := s.deleteItems(tx, "user_id = ? AND id = ?", userID, itemID)
-		if err == nil && itemCount == 0 {
+		if err != nil {
+			return err
+		}
+		if itemCount == 0 {
 			return apierror.NewItemNotFound(itemID)
 		}
-		return err
+		return usage.DetachFinalCharges(tx, itemID)
 	})
 }
 

@@ -114,19 +114,19 @@ func TestPurgeKeepsUsageWithinItsRetention(t *testing.T) {
 	assert.Equal(t, 30, client.GetUsage().CaptionTrialSecondsUsed)
 }
 
-func TestAccountDeletionLeavesOtherUsersAlone(t *testing.T) {
+func TestAccountDeletionDoesNotAffectOtherUsers(t *testing.T) {
 	server := apptest.Start(t)
-	leaving, staying := server.NewGuest(), server.NewGuest()
-	createItemWithMedia(t, server, leaving)
-	keptID := createItemWithMedia(t, server, staying)
+	deletedUser, otherUser := server.NewGuest(), server.NewGuest()
+	createItemWithMedia(t, server, deletedUser)
+	otherItemID := createItemWithMedia(t, server, otherUser)
 
-	leaving.Delete("/me").RequireStatus(http.StatusNoContent)
+	deletedUser.Delete("/me").RequireStatus(http.StatusNoContent)
 	server.Clock.Advance(30 * day)
 	runCleanups(t, server)
 	require.NoError(t, server.Usage.PurgeAnonymizedUsage(t.Context()))
 
-	staying.Get(apptest.GetItemPath(keptID) + "/transcript").RequireStatus(http.StatusOK)
-	assert.Equal(t, []string{storage.GetItemPrefix(keptID) + "audio.m4a"}, listKeys(t, server))
+	otherUser.Get(apptest.GetItemPath(otherItemID) + "/transcript").RequireStatus(http.StatusOK)
+	assert.Equal(t, []string{storage.GetItemPrefix(otherItemID) + "audio.m4a"}, listKeys(t, server))
 }
 
 func TestItemDeletionRemovesItsTextAndMedia(t *testing.T) {
@@ -150,6 +150,37 @@ func TestItemDeletionReturnsNoMinutes(t *testing.T) {
 	assert.Equal(t, 2, guest.GetUsage().MinutesUsed)
 }
 
+func TestUsedChargeOfADeletedItemDoesNotCoverANewItemWithTheSameID(t *testing.T) {
+	guest := apptest.Start(t).NewGuest()
+	itemID := guest.CreateItem(apptest.NewTranscript())
+	guest.Delete(apptest.GetItemPath(itemID)).RequireStatus(http.StatusNoContent)
+
+	response := guest.PutTranscript(itemID, apptest.NewTranscript("Another recording."))
+
+	response.RequireError(http.StatusPaymentRequired, api.ErrorCodeChargeRequired)
+}
+
+func TestOpenChargeOfADeletedItemStaysRefundable(t *testing.T) {
+	guest := apptest.Start(t).NewGuest()
+	itemID := guest.CreateItem(apptest.NewTranscript())
+	guest.Post("/usage/charge", api.ChargeRequest{ItemID: itemID, Minutes: 2, Attempt: new(2)}).RequireStatus(http.StatusOK)
+	guest.Delete(apptest.GetItemPath(itemID)).RequireStatus(http.StatusNoContent)
+
+	usage := apptest.Decode[api.Usage](guest.Post("/usage/refund", api.RefundRequest{ItemID: itemID, Attempt: new(2)}))
+
+	assert.Equal(t, 2, usage.MinutesUsed)
+}
+
+func TestGuestDeletionRemovesTheAddressOfItsUnusedSignInLink(t *testing.T) {
+	server := apptest.Start(t)
+	guest := server.NewGuest()
+	server.RequestLinkTokenAs(guest, "user@example.org")
+
+	guest.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	assert.NotContains(t, server.DumpDatabase(), "user@example.org")
+}
+
 func TestSecondPassRemovesMediaUploadedAfterTheDeletion(t *testing.T) {
 	server := apptest.Start(t)
 	guest := server.NewGuest()
@@ -169,6 +200,7 @@ func TestCleanupKeepsTheMediaOfANewItemWithTheSameID(t *testing.T) {
 	guest := server.NewGuest()
 	itemID := guest.CreateItem(apptest.NewTranscript())
 	guest.Delete(apptest.GetItemPath(itemID)).RequireStatus(http.StatusNoContent)
+	guest.Charge(itemID, 2).RequireStatus(http.StatusOK)
 	guest.PutTranscript(itemID, apptest.NewTranscript()).RequireStatus(http.StatusOK)
 	putMedia(t, server, itemID)
 

@@ -25,6 +25,15 @@ func TransferUsage(tx *gorm.DB, fromUserID, toUserID uuid.UUID) error {
 	return nil
 }
 
+// DetachFinalCharges removes the ID of a deleted item from its final charges. They still count for their day, but
+// cannot cover a new item with that ID. An open charge keeps the ID, so that it can be refunded.
+func DetachFinalCharges(tx *gorm.DB, itemID uuid.UUID) error {
+	if err := tx.Model(&charge{}).Where("item_id = ? AND state = ?", itemID, stateFinal).Update("item_id", nil).Error; err != nil {
+		return fmt.Errorf("detach charges of item %s: %w", itemID, err)
+	}
+	return nil
+}
+
 // AnonymizeUsage leaves the usage of a deleted user under its device hash alone, until PurgeAnonymizedUsage.
 func AnonymizeUsage(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
 	for table, linkingColumn := range linkingColumnByTable {
