@@ -57,7 +57,13 @@ func (s *Service) refreshSubscriptions(ctx context.Context, query *gorm.DB, inte
 	return errors.Join(failures...)
 }
 
+// refreshSubscription first claims the row, so parallel and failing refreshes send one request in userRefreshInterval.
 func (s *Service) refreshSubscription(ctx context.Context, current subscription) error {
+	now := s.Now()
+	claim := s.DB.WithContext(ctx).Model(&current).Where("polled_at <= ?", now.Add(-userRefreshInterval)).Update("polled_at", now)
+	if claim.Error != nil || claim.RowsAffected == 0 {
+		return claim.Error
+	}
 	purchase, err := s.Stores.Google.FetchPurchase(ctx, current.StoreID)
 	if errors.Is(err, ErrReceiptInvalid) {
 		purchase = Purchase{

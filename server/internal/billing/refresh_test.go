@@ -3,6 +3,7 @@ package billing
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -102,6 +103,34 @@ func TestRepeatedCheckSendsNoRequest(t *testing.T) {
 	f.checkProEndDay(userID)
 
 	assert.Equal(t, requestCount, f.play.getRequestCount())
+}
+
+func TestRepeatedCheckDuringGoogleOutageSendsNoRequest(t *testing.T) {
+	f := newFixture(t)
+	userID := f.createGoogleSubscriber()
+	f.play.setFailureStatus(http.MethodGet, http.StatusServiceUnavailable)
+	f.advanceClock(day)
+	f.checkProEndDay(userID)
+	requestCount := f.play.getRequestCount()
+
+	f.checkProEndDay(userID)
+
+	assert.Equal(t, requestCount, f.play.getRequestCount())
+}
+
+func TestBackgroundRefreshRetriesAfterGoogleOutage(t *testing.T) {
+	f := newFixture(t)
+	userID := f.createGoogleSubscriber()
+	f.play.setSubscription("token-1", playSubscription{state: "EXPIRED"})
+	f.play.setFailureStatus(http.MethodGet, http.StatusServiceUnavailable)
+	f.advanceClock(day)
+	require.ErrorIs(t, f.RefreshStaleSubscriptions(t.Context()), ErrStoreUnavailable)
+	f.play.setFailureStatus(http.MethodGet, 0)
+	f.advanceClock(time.Hour)
+
+	require.NoError(t, f.RefreshStaleSubscriptions(t.Context()))
+
+	assert.Zero(t, f.readProEndDay(userID))
 }
 
 func TestRefundReachesUserWhoNeverChecks(t *testing.T) {

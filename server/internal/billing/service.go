@@ -55,11 +55,10 @@ func (s *Service) TransferSubscriptions(tx *gorm.DB, fromUserID, toUserID uuid.U
 	return nil
 }
 
-// PurgeSubscriptions deletes the subscriptions that have no user. A revoked one stays until its period ends, since
-// its earlier receipt would otherwise be valid again.
+// PurgeSubscriptions deletes the subscriptions that have no user. One stays until each of its revoked periods has
+// ended, since the earlier receipt of such a period would otherwise be valid again.
 func (s *Service) PurgeSubscriptions(ctx context.Context) error {
-	err := s.DB.WithContext(ctx).
-		Delete(&subscription{}, "user_id IS NULL AND (NOT is_revoked OR expires_at <= ?)", s.Now()).Error
+	err := s.DB.WithContext(ctx).Delete(&subscription{}, "user_id IS NULL AND revoked_until <= ?", s.Now()).Error
 	if err != nil {
 		return fmt.Errorf("purge subscriptions: %w", err)
 	}

@@ -141,6 +141,20 @@ func TestRefundedReceiptStaysInvalidAfterAccountDeletion(t *testing.T) {
 	assert.ErrorIs(t, f.submitApple(f.createUser(), nil), ErrReceiptInvalid)
 }
 
+func TestRefundedYearStaysInvalidAfterNewPurchaseAndAccountDeletion(t *testing.T) {
+	f := newFixture(t)
+	userID := f.createUser()
+	yearEnd := getMillisAfterDays(365)
+	yearlyClaims := jwt.MapClaims{"expiresDate": yearEnd}
+	require.NoError(t, f.submitApple(userID, yearlyClaims))
+	f.notify(jwt.MapClaims{"expiresDate": yearEnd, "signedDate": getMillisAfterDays(2), "revocationDate": getMillisAfterDays(2)}, "")
+	require.NoError(t, f.submitApple(userID, renewalClaims))
+	f.advanceClock(61 * day)
+	f.deleteUser(userID)
+
+	assert.ErrorIs(t, f.submitApple(f.createUser(), yearlyClaims), ErrReceiptInvalid)
+}
+
 func TestPurgeRemovesSubscriptionOfDeletedUser(t *testing.T) {
 	f := newFixture(t)
 

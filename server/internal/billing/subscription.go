@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dogear/server/internal/account"
+	"dogear/server/internal/database"
 )
 
 // subscription is the latest known state of one store subscription and the one user that it entitles.
@@ -22,7 +23,9 @@ type subscription struct {
 	ExpiresAt      time.Time
 	GraceExpiresAt time.Time
 	IsRevoked      bool
-	CheckedAt      time.Time
+	// RevokedUntil is the latest end of a revoked period, which need not be the newest period.
+	RevokedUntil time.Time
+	CheckedAt    time.Time
 }
 
 // mergePurchase keeps the newest report on the newest period. Reports can arrive in any order, so a replayed receipt
@@ -33,6 +36,9 @@ func (s *subscription) mergePurchase(purchase Purchase) {
 	if isNewerPeriod || isNewerReport {
 		s.PurchasedAt, s.ReportedAt = purchase.PurchasedAt, purchase.ReportedAt
 		s.ExpiresAt, s.IsRevoked = purchase.ExpiresAt, purchase.IsRevoked
+	}
+	if purchase.IsRevoked && purchase.ExpiresAt.After(s.RevokedUntil) {
+		s.RevokedUntil = purchase.ExpiresAt
 	}
 	// Only notifications carry the grace period, so a newer receipt without one does not end it.
 	if purchase.GraceExpiresAt.After(s.GraceExpiresAt) {
@@ -79,7 +85,7 @@ func (s *Service) savePurchase(
 // lockSubscription serializes changes to current, whose row may not exist yet, and loads it. It locks the users before
 // the row, in the same order as sign-in and account deletion.
 func lockSubscription(tx *gorm.DB, current *subscription, newOwnerID *uuid.UUID) error {
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", current.StoreID).Error; err != nil {
+	if err := database.LockKey(tx, "subscription:"+current.StoreID); err != nil {
 		return err
 	}
 	err := tx.Exec(`SELECT FROM users
