@@ -15,7 +15,7 @@ const (
 )
 
 var (
-	// ErrEngineUnavailable means that an engine's server is down, so another engine may answer.
+	// ErrEngineUnavailable means that an engine's server is down or hangs, so another engine may answer.
 	ErrEngineUnavailable = errors.New("engine is unavailable")
 	// ErrOutputInvalid means that an engine's output failed validation.
 	ErrOutputInvalid = errors.New("engine output is invalid")

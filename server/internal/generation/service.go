@@ -12,10 +12,10 @@ import (
 	"dogear/server/internal/language"
 )
 
-// RequestTimeout is below the app's 60 s, so the app receives an error response and not a dropped connection.
-const RequestTimeout = 55 * time.Second
+// requestTimeout is below the app's 60 s, so the app receives an error response and not a dropped connection.
+const requestTimeout = 55 * time.Second
 
-const quizCountKey = "quiz-count"
+const quizCountsKey = "quiz-counts"
 
 // Service answers with the backend, or with the extractive engine while the backend is unavailable.
 type Service struct {
@@ -33,7 +33,9 @@ type Result[Content any] struct {
 
 type storedSummary struct {
 	Result[TimedSummary]
-	Variant int `json:"variant"`
+	// VariantByEngine holds the last variant that each engine wrote. A summary by the fallback leaves the backend's
+	// next variant unchanged, so the parts that a slow backend finishes later are still used.
+	VariantByEngine map[EngineName]int `json:"variantByEngine"`
 }
 
 // NewService returns a Service. fallback is the extractive engine.
@@ -49,7 +51,7 @@ func (s *Service) Summarize(
 		return Result[TimedSummary]{}, err
 	}
 	key := "summary:" + languageCode
-	var stored storedSummary
+	stored := storedSummary{VariantByEngine: map[EngineName]int{}}
 	isStored, err := s.parts.LoadPart(ctx, source, key, &stored)
 	if err != nil {
 		return Result[TimedSummary]{}, err
@@ -59,57 +61,60 @@ func (s *Service) Summarize(
 		return stored.Result, nil
 	}
 
-	request := SummaryRequest{Source: source, Language: languageCode, Variant: stored.Variant}
-	if isStored && shouldRegenerate {
-		request.Variant++
-	}
-	result, err := runWithFallback(ctx, s, func(ctx context.Context, engine Engine) (TimedSummary, error) {
-		summary, err := engine.Summarize(ctx, request)
+	stored.Result, err = runWithFallback(ctx, s, func(ctx context.Context, engine Engine, name EngineName) (TimedSummary, error) {
+		variant, hasVariant := stored.VariantByEngine[name]
+		if hasVariant && shouldRegenerate {
+			variant++
+		}
+		summary, err := engine.Summarize(ctx, SummaryRequest{Source: source, Language: languageCode, Variant: variant})
 		if err != nil {
 			return TimedSummary{}, err
 		}
 		if len(summary.KeyPoints) == 0 {
 			return TimedSummary{}, fmt.Errorf("%w: it has no sentence to summarize", ErrTranscriptTooShort)
 		}
+		stored.VariantByEngine[name] = variant
 		return ResolveSummary(source, summary)
 	})
 	if err != nil {
 		return Result[TimedSummary]{}, err
 	}
-	return result, s.parts.SavePart(ctx, source, key, storedSummary{Result: result, Variant: request.Variant})
+	return stored.Result, s.parts.SavePart(ctx, source, key, stored)
 }
 
-// CreateQuiz writes a new quiz. Its seed changes only after a success, so a retry reuses the finished parts.
+// CreateQuiz writes a new quiz. An engine's seed changes only after that engine succeeds, so a retry reuses its
+// finished parts.
 func (s *Service) CreateQuiz(
 	ctx context.Context, source Source, languageCode string, questionCount int,
 ) (Result[[]TimedQuestion], error) {
 	if err := validateLanguage(source, languageCode); err != nil {
 		return Result[[]TimedQuestion]{}, err
 	}
-	var quizCount int
-	if _, err := s.parts.LoadPart(ctx, source, quizCountKey, &quizCount); err != nil {
+	quizCountByEngine := map[EngineName]int{}
+	if _, err := s.parts.LoadPart(ctx, source, quizCountsKey, &quizCountByEngine); err != nil {
 		return Result[[]TimedQuestion]{}, err
 	}
 
-	request := QuizRequest{
-		Source: source, Language: languageCode, QuestionCount: questionCount, Seed: deriveQuizSeed(source, quizCount),
-	}
-	result, err := runWithFallback(ctx, s, func(ctx context.Context, engine Engine) ([]TimedQuestion, error) {
-		questions, err := engine.CreateQuiz(ctx, request)
+	result, err := runWithFallback(ctx, s, func(ctx context.Context, engine Engine, name EngineName) ([]TimedQuestion, error) {
+		seed := deriveQuizSeed(source, quizCountByEngine[name])
+		questions, err := engine.CreateQuiz(ctx, QuizRequest{
+			Source: source, Language: languageCode, QuestionCount: questionCount, Seed: seed,
+		})
 		if err != nil {
 			return nil, err
 		}
-		return ResolveQuiz(source, questions, request.Seed)
+		return ResolveQuiz(source, questions, seed)
 	})
 	if err != nil {
 		return Result[[]TimedQuestion]{}, err
 	}
-	return result, s.parts.SavePart(ctx, source, quizCountKey, quizCount+1)
+	quizCountByEngine[result.Engine]++
+	return result, s.parts.SavePart(ctx, source, quizCountsKey, quizCountByEngine)
 }
 
 // AnswerQuestion answers a chat message. Neither the message nor the answer is stored.
 func (s *Service) AnswerQuestion(ctx context.Context, request ChatRequest) (Result[TimedAnswer], error) {
-	return runWithFallback(ctx, s, func(ctx context.Context, engine Engine) (TimedAnswer, error) {
+	return runWithFallback(ctx, s, func(ctx context.Context, engine Engine, _ EngineName) (TimedAnswer, error) {
 		answer, err := engine.AnswerQuestion(ctx, request)
 		if err != nil {
 			return TimedAnswer{}, err
@@ -120,7 +125,7 @@ func (s *Service) AnswerQuestion(ctx context.Context, request ChatRequest) (Resu
 
 // Translate translates caption chunks. It has no fallback, since the extractive engine cannot translate.
 func (s *Service) Translate(ctx context.Context, chunks []string, targetLanguage string) ([]string, error) {
-	ctx, cancel := context.WithTimeout(ctx, RequestTimeout)
+	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
 	defer cancel()
 	translations, err := s.backend.Translate(ctx, chunks, targetLanguage)
 	if errors.Is(err, ErrEngineUnavailable) {
@@ -131,16 +136,16 @@ func (s *Service) Translate(ctx context.Context, chunks []string, targetLanguage
 }
 
 func runWithFallback[Content any](
-	ctx context.Context, service *Service, generate func(context.Context, Engine) (Content, error),
+	ctx context.Context, service *Service, generate func(context.Context, Engine, EngineName) (Content, error),
 ) (Result[Content], error) {
-	ctx, cancel := context.WithTimeout(ctx, RequestTimeout)
+	backendCtx, cancel := context.WithTimeout(ctx, requestTimeout)
 	defer cancel()
-	content, err := generate(ctx, service.backend)
+	content, err := generate(backendCtx, service.backend, service.backend.Name())
 	if !errors.Is(err, ErrEngineUnavailable) {
 		return Result[Content]{Engine: service.backend.Name(), Content: content}, err
 	}
 	service.logger.WarnContext(ctx, "generation backend is unavailable; using the extractive engine", "error", err)
-	content, err = generate(ctx, service.fallback)
+	content, err = generate(ctx, service.fallback, EngineExtractive)
 	return Result[Content]{Engine: EngineExtractive, Content: content}, err
 }
 

@@ -110,6 +110,25 @@ func TestFallbackSummaryIsReplacedAfterOutage(t *testing.T) {
 	assert.Equal(t, "llm: cs variant 0", requireSummary(t, service, "cs", false))
 }
 
+func TestRegenerationByFallbackDoesNotSkipBackendVariant(t *testing.T) {
+	service, backend := newService()
+	requireSummary(t, service, "cs", false)
+	backend.failWith(generation.ErrEngineUnavailable)
+	requireSummary(t, service, "cs", true)
+
+	backend.failWith(nil)
+
+	assert.Equal(t, "llm: cs variant 1", requireSummary(t, service, "cs", true))
+}
+
+func TestRegenerationDuringOutageChangesFallbackSummary(t *testing.T) {
+	service, backend := newService()
+	backend.failWith(generation.ErrEngineUnavailable)
+	requireSummary(t, service, "cs", false)
+
+	assert.Equal(t, "extractive: cs variant 1", requireSummary(t, service, "cs", true))
+}
+
 func TestUnlistedLanguageIsRefusedUnlessSpoken(t *testing.T) {
 	service, _ := newService()
 
@@ -131,6 +150,33 @@ func TestQuizSeedChangesOnlyAfterSuccess(t *testing.T) {
 
 	assert.Equal(t, seeds[0], seeds[1])
 	assert.NotEqual(t, seeds[1], seeds[2])
+}
+
+func TestQuizByFallbackDoesNotChangeBackendSeed(t *testing.T) {
+	service, backend := newService()
+	backend.failWith(generation.ErrEngineUnavailable)
+	var seeds []uint64
+
+	for range 2 {
+		_, err := service.CreateQuiz(t.Context(), czechSource, "cs", 5)
+		require.NoError(t, err)
+		seeds = append(seeds, backend.lastSeed)
+	}
+
+	assert.Equal(t, seeds[0], seeds[1])
+}
+
+func TestFallbackGetsLiveContextAfterBackendUsedAllTime(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		backend := &fakeEngine{fail: func(ctx context.Context) error {
+			<-ctx.Done()
+			return generation.ErrEngineUnavailable
+		}}
+		fallback := &fakeEngine{fail: context.Context.Err}
+		service := generation.NewService(backend, fallback, &generation.MemoryPartStore{}, discardLogger)
+
+		assert.Equal(t, "extractive: cs variant 0", requireSummary(t, service, "cs", false))
+	})
 }
 
 func TestSlowBackendTimesOutBeforeAppDoes(t *testing.T) {

@@ -137,6 +137,21 @@ func TestInvalidLLMOutputFailsAndStoresNothing(t *testing.T) {
 	assert.Zero(t, f.countParts(t))
 }
 
+func TestLogsHoldNoTextThatTheLLMReturns(t *testing.T) {
+	for name, reply := range map[string]llmtest.Reply{
+		"property name": {Content: `{"Confidential words": "Vertrauliche Worte"}`},
+		"error message": {Status: http.StatusInternalServerError, ErrorMessage: "Failed to parse: Confidential words"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := newGenerationFixture(t, useLLMServer(llmtest.StartServer(t, llmtest.ReplyInOrder(reply, reply))))
+
+			require.GreaterOrEqual(t, f.translate().Status, http.StatusInternalServerError)
+
+			assert.NotContains(t, f.server.GetLogs(), "Confidential")
+		})
+	}
+}
+
 // timedOutBackend fails each translation as a backend does at the service's deadline.
 type timedOutBackend struct{ generation.Backend }
 

@@ -45,7 +45,7 @@ type queryOutput struct {
 
 // AnswerQuestion implements generation.Engine. It sends the whole transcript if that fits, and passages otherwise.
 func (e *Engine) AnswerQuestion(ctx context.Context, request generation.ChatRequest) (generation.Answer, error) {
-	return runWithinContext(ctx, e, func(budget tokenBudget) (generation.Answer, error) {
+	return runOperation(ctx, e, func(budget tokenBudget) (generation.Answer, error) {
 		availableTokens := budget.dataTokens - countJSONTokens(request.Message)
 		if availableTokens < minContextLineTokens {
 			return generation.Answer{}, fmt.Errorf("%w: message leaves %d tokens for the transcript",

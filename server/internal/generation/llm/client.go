@@ -10,6 +10,7 @@ import (
 	"net"
 	"net/http"
 	"strings"
+	"sync/atomic"
 	"time"
 
 	"dogear/server/internal/generation"
@@ -27,6 +28,8 @@ type client struct {
 	endpoint   string
 	apiKey     string
 	httpClient *http.Client
+	// completionCount counts the server's completions for all requests, which shows whether it is working.
+	completionCount atomic.Int64
 }
 
 // completionRequest has no seed: with a fixed one, a retry would reproduce the same invalid output.
@@ -59,9 +62,9 @@ type completionResponse struct {
 	Usage   struct {
 		PromptTokens int `json:"prompt_tokens"`
 	} `json:"usage"`
+	// Error omits the server's message, which can quote the prompt or the output and would be logged.
 	Error struct {
-		Type    string `json:"type"`
-		Message string `json:"message"`
+		Type string `json:"type"`
 	} `json:"error"`
 }
 
@@ -94,10 +97,11 @@ func (c *client) createCompletion(ctx context.Context, request completionRequest
 	case err != nil:
 		return choice{}, fmt.Errorf("%w: %w", generation.ErrEngineUnavailable, err)
 	case response.Error.Type == "exceed_context_size_error":
-		return choice{}, fmt.Errorf("%w: %s", errContextOverflow, response.Error.Message)
+		return choice{}, errContextOverflow
 	case status != http.StatusOK || len(response.Choices) == 0:
-		return choice{}, fmt.Errorf("%w: status %d: %s", generation.ErrEngineUnavailable, status, response.Error.Message)
+		return choice{}, fmt.Errorf("%w: status %d, error type %q", generation.ErrEngineUnavailable, status, response.Error.Type)
 	}
+	c.completionCount.Add(1)
 
 	// Ollama truncates an oversized prompt and returns 200. The only evidence is a low token count.
 	minPromptTokens := 0

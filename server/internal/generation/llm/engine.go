@@ -79,6 +79,17 @@ func (e *Engine) Name() generation.EngineName {
 	return generation.EngineLLM
 }
 
+// runOperation calls run through runWithinContext. If the deadline passes before the server has completed any request,
+// for this operation or another, the server counts as unavailable. Otherwise it is only slow, and the error is a timeout.
+func runOperation[Result any](ctx context.Context, engine *Engine, run func(tokenBudget) (Result, error)) (Result, error) {
+	initialCompletionCount := engine.client.completionCount.Load()
+	result, err := runWithinContext(ctx, engine, run)
+	if errors.Is(err, context.DeadlineExceeded) && engine.client.completionCount.Load() == initialCompletionCount {
+		return result, fmt.Errorf("%w: it completed no request before the deadline", generation.ErrEngineUnavailable)
+	}
+	return result, err
+}
+
 // runWithinContext calls run with the current budget. If the server truncates or refuses a prompt, it halves the
 // context for this and all later operations and calls run again.
 func runWithinContext[Result any](

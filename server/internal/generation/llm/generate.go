@@ -7,6 +7,8 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/santhosh-tekuri/jsonschema/v6"
+
 	"dogear/server/internal/generation"
 )
 
@@ -96,7 +98,12 @@ func generateWithRetry[Output any](
 	instructions, data := request.Messages[0], request.Messages[1]
 	data.Content += "\n\n" + notice
 	request.Messages = []message{instructions, data}
-	return generateOnce(ctx, engine, budget, request, validate)
+	output, err = generateOnce(ctx, engine, budget, request, validate)
+	if _, isSchemaError := errors.AsType[*jsonschema.ValidationError](err); isSchemaError {
+		// A schema error quotes the output, which must stay out of logs.
+		return output, fmt.Errorf("%w: it does not match schema %q", generation.ErrOutputInvalid, request.ResponseFormat.JSONSchema.Name)
+	}
+	return output, err
 }
 
 func generateOnce[Output any](

@@ -45,7 +45,7 @@ func (e *Engine) CreateQuiz(ctx context.Context, request generation.QuizRequest)
 			generation.ErrTranscriptTooShort, len(lines), request.QuestionCount)
 	}
 
-	return runWithinContext(ctx, e, func(budget tokenBudget) ([]generation.Question, error) {
+	return runOperation(ctx, e, func(budget tokenBudget) ([]generation.Question, error) {
 		var questions []generation.Question
 		for batch := range slices.Chunk(selectExcerpts(lines, request, budget), questionsPerRequest) {
 			output, err := generatePart(ctx, e, budget, request.Source, task[quizOutput]{

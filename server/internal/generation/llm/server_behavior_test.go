@@ -4,6 +4,7 @@ import (
 	"context"
 	"net/http"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -77,6 +78,54 @@ func TestDroppedConnectionMeansUnavailable(t *testing.T) {
 	_, err := summarizeIn(t, engine, buildLecture(3), "en")
 
 	assert.ErrorIs(t, err, generation.ErrEngineUnavailable)
+}
+
+// manualDeadline is a context whose deadline passes when a test calls expire.
+type manualDeadline struct {
+	context.Context
+	done   chan struct{}
+	expire func()
+}
+
+func newManualDeadline() manualDeadline {
+	done := make(chan struct{})
+	return manualDeadline{Context: context.Background(), done: done, expire: sync.OnceFunc(func() { close(done) })}
+}
+
+func (d manualDeadline) Done() <-chan struct{} { return d.done }
+
+func (d manualDeadline) Err() error {
+	select {
+	case <-d.done:
+		return context.DeadlineExceeded
+	default:
+		return nil
+	}
+}
+
+// summarizeUntilDeadline lets the deadline pass while the server holds the request of blockedTaskName.
+func summarizeUntilDeadline(t *testing.T, blockedTaskName string) error {
+	deadline := newManualDeadline()
+	engine, _ := startEngine(t, func(request llmtest.Request) llmtest.Reply {
+		if request.GetTaskName() == blockedTaskName {
+			deadline.expire()
+			<-t.Context().Done()
+		}
+		return llmtest.Reply{}
+	})
+	_, err := engine.Summarize(deadline, generation.SummaryRequest{Source: buildLecture(3), Language: "en"})
+	return err
+}
+
+func TestNoCompletionBeforeDeadlineMeansUnavailable(t *testing.T) {
+	assert.ErrorIs(t, summarizeUntilDeadline(t, "notes"), generation.ErrEngineUnavailable)
+}
+
+func TestDeadlineAfterACompletionIsATimeout(t *testing.T) {
+	err := summarizeUntilDeadline(t, "summary")
+
+	assert.ErrorIs(t, err, context.DeadlineExceeded)
+	assert.NotErrorIs(t, err, generation.ErrEngineUnavailable)
 }
 
 func TestSmallerServerContextIsDetectedAndNoSegmentIsLost(t *testing.T) {

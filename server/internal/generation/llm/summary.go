@@ -71,7 +71,7 @@ func (e *Engine) Summarize(ctx context.Context, request generation.SummaryReques
 	if !slices.Contains(language.Codes, notesLanguage) {
 		notesLanguage = "en"
 	}
-	return runWithinContext(ctx, e, func(budget tokenBudget) (generation.Summary, error) {
+	return runOperation(ctx, e, func(budget tokenBudget) (generation.Summary, error) {
 		return summarizer{engine: e, budget: budget, request: request, notesLanguage: notesLanguage}.summarize(ctx)
 	})
 }

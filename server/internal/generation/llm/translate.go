@@ -18,7 +18,7 @@ type translationOutput struct {
 
 // Translate implements generation.Translator.
 func (e *Engine) Translate(ctx context.Context, chunks []string, targetLanguage string) ([]string, error) {
-	return runWithinContext(ctx, e, func(budget tokenBudget) ([]string, error) {
+	return runOperation(ctx, e, func(budget tokenBudget) ([]string, error) {
 		return translateInBatches(chunks, targetLanguage, budget,
 			func(batch task[translationOutput]) (translationOutput, error) {
 				return generateInteractive(ctx, e, budget, batch)

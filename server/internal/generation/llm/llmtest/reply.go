@@ -65,7 +65,7 @@ func writeReply(w http.ResponseWriter, request Request, reply Reply) {
 	}
 	if reply.Status != 0 {
 		body = map[string]any{"error": map[string]any{
-			"code": reply.Status, "type": reply.ErrorType, "message": http.StatusText(reply.Status),
+			"code": reply.Status, "type": reply.ErrorType, "message": cmp.Or(reply.ErrorMessage, http.StatusText(reply.Status)),
 		}}
 	}
 	w.Header().Set("Content-Type", "application/json")

@@ -44,6 +44,8 @@ type Reply struct {
 	// A non-zero Status sends an error of ErrorType instead of a completion.
 	Status    int
 	ErrorType string
+	// ErrorMessage defaults to the text of Status.
+	ErrorMessage string
 }
 
 // Script chooses the reply to a request. It can block.
