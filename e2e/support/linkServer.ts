@@ -16,6 +16,7 @@ import { test as baseTest } from './fixtures';
 type ServeFiles = (files: Record<string, string | Uint8Array>) => string;
 
 export const test = baseTest.extend<{ serveFiles: ServeFiles }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   serveFiles: async ({}, use, { parallelIndex }) => {
     const root = mkdtempSync(join(tmpdir(), 'dogear-link-'));
     const port = getLinkPort(parallelIndex);

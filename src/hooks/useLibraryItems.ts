@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { foldQuery } from '@/lib/searchText';
 import {
   groupByPeriod,
   rankSearchResults,
@@ -40,7 +41,7 @@ export function useLibraryEntries(items: Item[]): LibraryEntry[] {
   return useMemo(() => groupByPeriod(items, now), [items, now]);
 }
 
-/** Returns null until the first search has completed. If the transcripts cannot be read, titles still match. */
+/** Returns null for a blank query and until its first results arrive. If the transcripts cannot be read, titles still match. */
 export function useLibrarySearch(items: Item[], query: string): LibrarySearch | null {
   const { library, segments } = useServices();
   const revisionsByItemId = useStore(segments.store, (state) => state.revisionsByItemId);
@@ -51,8 +52,9 @@ export function useLibrarySearch(items: Item[], query: string): LibrarySearch | 
     gcTime: 0,
   });
   return useMemo(() => {
-    if (isError) return { query, results: rankSearchResults(items, query, new Map()) };
-    return data ? { query: data.query, results: rankSearchResults(items, data.query, data.matchesByItemId) } : null;
+    const search = isError ? { query, matchesByItemId: new Map() } : data;
+    if (!search || foldQuery(query) === '' || foldQuery(search.query) === '') return null;
+    return { query: search.query, results: rankSearchResults(items, search.query, search.matchesByItemId) };
   }, [data, isError, items, query]);
 }
 

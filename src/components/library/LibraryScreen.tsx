@@ -8,8 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useImportActions, useIncomingShares } from '@/hooks/useImportSource';
-import { useLibraryItems } from '@/hooks/useLibraryItems';
-import { foldQuery } from '@/lib/searchText';
+import { useLibraryItems, useLibrarySearch } from '@/hooks/useLibraryItems';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { EmptyLibrary } from './EmptyLibrary';
@@ -22,11 +21,11 @@ export function LibraryScreen(): ReactElement {
   const items = useLibraryItems();
   const { openImport } = useImportActions();
   const [query, setQuery] = useState('');
-  const isSearching = foldQuery(query) !== '';
+  const search = useLibrarySearch(items, query);
   useIncomingShares();
 
   function renderContent(): ReactElement {
-    if (isSearching) return <SearchResultList items={items} query={query} onClear={() => setQuery('')} />;
+    if (search) return <SearchResultList search={search} onClear={() => setQuery('')} />;
     return items.length === 0 ? <EmptyLibrary /> : <ItemList items={items} />;
   }
 
@@ -35,7 +34,7 @@ export function LibraryScreen(): ReactElement {
       <TabHeader title={t('title')}>
         <MinutesButton />
       </TabHeader>
-      {(items.length > 0 || isSearching) && (
+      {(items.length > 0 || query !== '') && (
         <View style={styles.search}>
           <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
         </View>

@@ -7,24 +7,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
-import { useLibrarySearch } from '@/hooks/useLibraryItems';
+import type { LibrarySearch } from '@/hooks/useLibraryItems';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
-import type { Item } from '@/types/item';
 
 import { SearchResultRow } from './SearchResultRow';
-import { SkeletonRows } from './SkeletonRows';
 
-interface SearchResultListProps {
-  items: Item[];
-  query: string;
-  onClear(): void;
-}
-
-export function SearchResultList({ items, query, onClear }: SearchResultListProps): ReactElement {
+export function SearchResultList({ search, onClear }: { search: LibrarySearch; onClear(): void }): ReactElement {
   const { t } = useTranslation('library');
-  const search = useLibrarySearch(items, query);
-  if (!search) return <SkeletonRows label={t('search.loading')} style={styles.skeleton} />;
-
   const { results } = search;
   return (
     <FlashList
@@ -58,5 +47,4 @@ export function SearchResultList({ items, query, onClear }: SearchResultListProp
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   count: { paddingVertical: SPACING.md },
-  skeleton: { padding: SCREEN_MARGIN },
 });

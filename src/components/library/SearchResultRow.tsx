@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,11 @@ import { SPACING } from '@/theme';
 
 import { ItemCaption } from './ItemCaption';
 
-export function SearchResultRow({ item, transcriptMatch, query }: SearchResult & { query: string }): ReactElement {
+export const SearchResultRow = memo(function SearchResultRow({
+  item,
+  transcriptMatch,
+  query,
+}: SearchResult & { query: string }): ReactElement {
   const { i18n } = useTranslation();
   const thumbnailUri = useThumbnailUri(item);
   const moment = transcriptMatch && { startMs: transcriptMatch.startMs, query: query.trim() };
@@ -54,7 +58,7 @@ export function SearchResultRow({ item, transcriptMatch, query }: SearchResult &
       )}
     </PressableView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: SPACING.md, padding: SPACING.md },

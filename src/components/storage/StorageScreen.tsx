@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SkeletonRows } from '@/components/library/SkeletonRows';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +13,7 @@ import { SCREEN_MARGIN } from '@/theme';
 
 import { RecordingRow } from './RecordingRow';
 import { RemoveMediaSheet } from './RemoveMediaSheet';
+import { SkeletonRows } from './SkeletonRows';
 import { StorageSummary } from './StorageSummary';
 
 export function StorageScreen(): ReactElement {

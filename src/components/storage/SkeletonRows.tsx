@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SPACING } from '@/theme';
 
-interface SkeletonRowsProps {
-  /** Read by screen readers. */
-  label: string;
-  rowCount?: number;
-  style?: StyleProp<ViewStyle>;
-}
+const ROW_COUNT = 3;
 
-/** Cards in the shape of items that are loading. */
-export function SkeletonRows({ label, rowCount = 3, style }: SkeletonRowsProps): ReactElement {
+/** Cards in the shape of items that are loading. `label` is read by screen readers. */
+export function SkeletonRows({ label }: { label: string }): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label={label} style={[styles.list, style]}>
-      {Array.from({ length: rowCount }, (_, index) => (
+    <View accessible role="progressbar" aria-label={label} style={styles.list}>
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
           <Skeleton width={88} height={66} />
           <View style={styles.lines}>
