@@ -69,7 +69,7 @@ async function fetchSize(url: string): Promise<number | null> {
     .catch(() => null);
 }
 
-function parseCues(vtt: string): TimedText[] {
+export function parseCues(vtt: string): TimedText[] {
   const parseTime = (time: string): number =>
     Math.round(time.split(':').reduce((seconds, field) => seconds * 60 + Number(field), 0) * 1000);
   return [...vtt.matchAll(CUE_PATTERN)].map(([, start = '', end = '', text = '']) => ({
