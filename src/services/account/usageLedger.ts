@@ -19,7 +19,7 @@ const USAGE_ID = 'device';
 export type ChargeKey = Pick<ChargeRecord, 'itemId' | 'attempt'>;
 
 /** The server's last count and the device's charges, stored across launches. It makes no request. */
-export interface UsageLedger {
+interface UsageLedger {
   store: ReadonlyStore<UsageState>;
   /** Recomputes `store` for the current time. */
   publish(): void;
