@@ -71,11 +71,13 @@ test('summarizing', async ({ page, t }) => {
 });
 
 test('failed while offline', async ({ page, t }) => {
-  const itemId = await importFile(page, t, { transcriberHoldAtSec: 60 });
-  await waitForItemStatus(page, itemId, 'transcribing');
+  await importFile(page, t, { transcriberHoldAtSec: 60 });
+  await expect(page.getByRole('searchbox', { name: t('item:transcript.search') })).toBeVisible();
   await setPreviewOptions(page, { isOnline: false, transcriberHoldAtSec: undefined });
   await expect(page.getByText(t('item:failure.connectForSummary'))).toBeVisible();
   await captureScreen(page, 'item-failed-offline');
+  await getExactButton(page, t('item:failure.collapse')).click();
+  await captureScreen(page, 'item-failed-collapsed');
 });
 
 test('transcription failed', async ({ page, t }) => {

@@ -15,9 +15,10 @@ export function useChatSuggestions(): ChatSuggestion[] {
   const { sourceLang } = useItemScreen().item;
   const { summaries, summary: selectedSummary } = useSelectedSummary();
   // The extractive engine matches the words of a question, so questions for it are in the spoken language.
-  const quotedSummary = summaries?.find(({ engine, lang }) => engine === 'extractive' && lang === sourceLang);
-  const lng = quotedSummary ? UI_LANGUAGE_CODES.find((code) => code === sourceLang) : i18n.language;
-  const topics = [...new Set((quotedSummary ?? selectedSummary)?.chapters.map(({ title }) => title))];
+  const summary =
+    summaries?.find(({ engine, lang }) => engine === 'extractive' && lang === sourceLang) ?? selectedSummary;
+  const lng = summary?.engine === 'extractive' ? UI_LANGUAGE_CODES.find((code) => code === sourceLang) : i18n.language;
+  const topics = [...new Set(summary?.chapters.map(({ title }) => title))];
 
   // Without a template in the spoken language, a chapter's keywords are the question.
   if (lng === undefined) return topics.map((topic) => ({ topic, question: topic }));

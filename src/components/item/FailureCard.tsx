@@ -1,22 +1,28 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ErrorCard } from '@/components/ui/ErrorCard';
+import { IconButton } from '@/components/ui/IconButton';
 import { useCancelItem } from '@/hooks/useCancelItem';
 import { useFailureText } from '@/hooks/useFailureText';
 import { useRetryItem } from '@/hooks/useRetryItem';
+import { RADIUS, SPACING, useColors } from '@/theme';
 import type { Item } from '@/types/item';
 
-/** Says why processing stopped and what is safe, which depends on the step that failed. */
+/** Says why processing stopped and what is safe, which depends on the step that failed. It collapses to make room for reading. */
 export function FailureCard({ item }: { item: Item }): ReactElement {
-  const { t } = useTranslation('item');
+  const { t } = useTranslation(['item', 'common']);
   const router = useRouter();
   const retryItem = useRetryItem();
   const cancelItem = useCancelItem();
   const failure = item.failure ?? { code: 'unexpected' };
-  const generalMessage = useFailureText()(failure).message;
+  const { title, message: generalMessage } = useFailureText()(failure);
+  const colors = useColors();
+  const [isCollapsed, setIsCollapsed] = useState(false);
 
   function getMessage(): string {
     if (item.isTranscribingAgain) return t('failure.oldTranscriptKept');
@@ -29,9 +35,36 @@ export function FailureCard({ item }: { item: Item }): ReactElement {
     return generalMessage;
   }
 
+  if (isCollapsed) {
+    return (
+      <View style={[styles.bar, { backgroundColor: colors.errorContainer }]}>
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton
+          icon="refresh"
+          size={20}
+          color="error"
+          label={t('common:retry')}
+          onPress={() => retryItem(item.id)}
+        />
+        <IconButton icon="chevron-down" size={20} label={t('failure.expand')} onPress={() => setIsCollapsed(false)} />
+      </View>
+    );
+  }
+
   const canImportInstead = failure.code === 'link_unavailable' || failure.code === 'media_missing';
   return (
-    <ErrorCard failure={failure} message={getMessage()} onRetry={() => retryItem(item.id)}>
+    <ErrorCard
+      failure={failure}
+      message={getMessage()}
+      onRetry={() => retryItem(item.id)}
+      cornerAction={
+        item.transcriptVersion > 0 && (
+          <IconButton icon="chevron-up" size={20} label={t('failure.collapse')} onPress={() => setIsCollapsed(true)} />
+        )
+      }
+    >
       {item.isTranscribingAgain && (
         <Button variant="secondary" label={t('failure.keepOld')} onPress={() => cancelItem(item.id)} />
       )}
@@ -46,3 +79,8 @@ export function FailureCard({ item }: { item: Item }): ReactElement {
     </ErrorCard>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, borderRadius: RADIUS.control },
+  title: { flex: 1 },
+});

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -8,20 +8,13 @@ import { FailureCard } from './FailureCard';
 import { ProgressCard } from './ProgressCard';
 
 /** With large text the card scrolls inside this share of the window, so that the tabs stay reachable. */
-const MAX_WINDOW_HEIGHT_SHARE = 0.4;
-/** A lower window has no room for the card, a full-size player and the tabs. */
-const MIN_HEIGHT_FOR_FULL_PLAYER = 740;
+const MAX_WINDOW_HEIGHT_SHARE = 0.42;
 
 /** The progress or the failure of an item that is not ready. */
 export function ItemStatusCard(): ReactElement | null {
-  const { item, viewStore } = useItemScreen();
+  const { item } = useItemScreen();
   const { height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const needsCompactPlayer = item.status !== 'ready' && height < MIN_HEIGHT_FOR_FULL_PLAYER;
-
-  useEffect(() => {
-    if (needsCompactPlayer) viewStore.setState({ isPlayerCompact: true });
-  }, [needsCompactPlayer, viewStore]);
 
   if (item.status === 'ready' || isKeyboardVisible) return null;
   if (item.status !== 'failed') return <ProgressCard item={item} status={item.status} />;

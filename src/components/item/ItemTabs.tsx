@@ -17,6 +17,7 @@ import { ITEM_TABS, type ItemTab } from '@/stores/itemViewStore';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { BottomInset } from './BottomInset';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface ItemTabsProps {
   /** From the route. Either one opens the transcript. */
@@ -31,6 +32,7 @@ export function ItemTabs({ startMs, initialQuery = '' }: ItemTabsProps): ReactEl
   const isPro = useIsPro();
   const openChat = useOpenChat();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isShortWindow = useIsShortWindow();
   const durationMs = item.durationSec * 1000;
 
   useLayoutEffect(() => {
@@ -40,10 +42,15 @@ export function ItemTabs({ startMs, initialQuery = '' }: ItemTabsProps): ReactEl
       viewStore.setState({ chosenTab: 'transcript', transcriptQuery: initialQuery });
   }, [startMs, initialQuery, durationMs, playback, viewStore]);
 
-  const selectTab = (tab: ItemTab): void => {
+  const isReadableFailure = item.status === 'failed' && item.transcriptVersion > 0;
+  const isCrowded = isShortWindow && (activeTab === 'transcript' || item.status !== 'ready');
+  const needsRoom = activeTab === 'quiz' || isReadableFailure || isCrowded;
+  // Each tab starts with the player size that suits it. The user and scrolling change it from there.
+  useLayoutEffect(() => viewStore.setState({ isPlayerCompact: needsRoom }), [activeTab, needsRoom, viewStore]);
+
+  const selectTab = (chosenTab: ItemTab): void => {
     Keyboard.dismiss();
-    const keepsSize = item.status !== 'ready' && viewStore.getState().isPlayerCompact;
-    viewStore.setState({ chosenTab: tab, isPlayerCompact: tab === 'quiz' || keepsSize });
+    viewStore.setState({ chosenTab });
   };
 
   const hasBottomControls = activeTab !== 'quiz' && !isKeyboardVisible;
@@ -66,7 +73,12 @@ export function ItemTabs({ startMs, initialQuery = '' }: ItemTabsProps): ReactEl
         </View>
         {activeTab === 'transcript' && <TranscriptTab />}
         {hasBottomControls && item.transcriptVersion > 0 && (
-          <FloatingButton icon="chatbubble-ellipses" label={t('chat:open')} isLabelVisible onPress={openChat} />
+          <FloatingButton
+            icon="chatbubble-ellipses"
+            label={t('chat:open')}
+            isLabelVisible={!isShortWindow}
+            onPress={openChat}
+          />
         )}
       </View>
       {hasBottomControls && <AdBanner />}

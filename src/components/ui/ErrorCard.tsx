@@ -28,16 +28,25 @@ interface ErrorCardProps {
   message?: string;
   onRetry?(): void;
   isRetrying?: boolean;
+  cornerAction?: ReactNode;
   /** Other next steps, as buttons. */
   children?: ReactNode;
 }
 
-export function ErrorCard({ failure, message, onRetry, isRetrying, children }: ErrorCardProps): ReactElement {
+export function ErrorCard({
+  failure,
+  message,
+  onRetry,
+  isRetrying,
+  cornerAction,
+  children,
+}: ErrorCardProps): ReactElement {
   const { t } = useTranslation();
   const text = useFailureText()(failure);
   return (
     <NoticeCard
       tone="error"
+      cornerAction={cornerAction}
       icon={ICONS_BY_CODE[failure.code] ?? 'alert-circle-outline'}
       title={text.title}
       message={message ?? text.message}

@@ -12,11 +12,13 @@ interface NoticeCardProps {
   icon: IconName;
   title?: string;
   message: string;
+  /** An icon button beside the title. */
+  cornerAction?: ReactNode;
   /** The next steps, as buttons. */
   children?: ReactNode;
 }
 
-export function NoticeCard({ tone, icon, title, message, children }: NoticeCardProps): ReactElement {
+export function NoticeCard({ tone, icon, title, message, cornerAction, children }: NoticeCardProps): ReactElement {
   const colors = useColors();
   const { content, background } = getToneColors(tone);
   return (
@@ -24,11 +26,16 @@ export function NoticeCard({ tone, icon, title, message, children }: NoticeCardP
       <View style={styles.row}>
         <Icon name={icon} size={title === undefined ? 18 : 22} color={content} />
         <View style={styles.texts}>
-          {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
+          {title !== undefined && (
+            <AppText variant="bodyStrong" style={Boolean(cornerAction) && styles.titleBesideAction}>
+              {title}
+            </AppText>
+          )}
           <AppText variant="caption">{message}</AppText>
         </View>
       </View>
       {children}
+      {Boolean(cornerAction) && <View style={styles.corner}>{cornerAction}</View>}
     </View>
   );
 }
@@ -36,5 +43,7 @@ export function NoticeCard({ tone, icon, title, message, children }: NoticeCardP
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 14, borderRadius: RADIUS.card },
   row: { flexDirection: 'row', gap: 10 },
+  titleBesideAction: { marginRight: SPACING.xxl },
+  corner: { position: 'absolute', top: 0, right: 0 },
   texts: { flex: 1, gap: 2 },
 });
