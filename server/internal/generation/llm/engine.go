@@ -91,23 +91,26 @@ func runOperation[Result any](ctx context.Context, engine *Engine, run func(toke
 }
 
 // runWithinContext calls run with the current budget. If the server truncates or refuses a prompt, it halves the
-// context for this and all later operations and calls run again.
+// context and calls run again. Later operations keep the reduced context only if it ended the overflow, since text
+// with unusually few tokens looks truncated at every size.
 func runWithinContext[Result any](
 	ctx context.Context, engine *Engine, run func(tokenBudget) (Result, error),
 ) (Result, error) {
-	for {
-		contextTokens := engine.contextTokens.Load()
-		result, err := run(newTokenBudget(int(contextTokens)))
-		if !errors.Is(err, errContextOverflow) {
-			return result, err
-		}
+	initialTokens := engine.contextTokens.Load()
+	contextTokens := initialTokens
+	result, err := run(newTokenBudget(int(contextTokens)))
+	for errors.Is(err, errContextOverflow) {
 		if contextTokens == minContextTokens {
 			return result, fmt.Errorf("%w: server context is below %d tokens: %w",
 				generation.ErrEngineUnavailable, minContextTokens, err)
 		}
-		reducedTokens := max(contextTokens/2, minContextTokens)
-		engine.contextTokens.CompareAndSwap(contextTokens, reducedTokens)
+		contextTokens = max(contextTokens/2, minContextTokens)
 		slog.WarnContext(ctx, "LLM server context is smaller than LLM_CONTEXT_TOKENS; reducing prompt size",
-			"contextTokens", reducedTokens, "error", err)
+			"contextTokens", contextTokens, "error", err)
+		result, err = run(newTokenBudget(int(contextTokens)))
 	}
+	if !errors.Is(err, generation.ErrInputTooLarge) {
+		engine.contextTokens.CompareAndSwap(initialTokens, contextTokens)
+	}
+	return result, err
 }

@@ -39,8 +39,7 @@ type questionOutput struct {
 // CreateQuiz implements generation.Engine. It asks for one question on each of QuestionCount evenly spread excerpts.
 func (e *Engine) CreateQuiz(ctx context.Context, request generation.QuizRequest) ([]generation.Question, error) {
 	lines := buildLines(request.Source, 0, len(request.Source.Segments))
-	tokenCount := estimateMinTokens(strings.Join(listTexts(lines), " "))
-	if len(lines) < request.QuestionCount || tokenCount < request.QuestionCount*minTokensPerQuestion {
+	if len(lines) < request.QuestionCount || !hasMinTokens(lines, request.QuestionCount*minTokensPerQuestion) {
 		return nil, fmt.Errorf("%w: %d lines for %d questions",
 			generation.ErrTranscriptTooShort, len(lines), request.QuestionCount)
 	}
@@ -70,6 +69,16 @@ func (e *Engine) CreateQuiz(ctx context.Context, request generation.QuizRequest)
 		}
 		return questions, nil
 	})
+}
+
+func hasMinTokens(lines []line, minTokens int) bool {
+	tokenCount := 0
+	for _, current := range lines {
+		if tokenCount += estimateMinTokens(current.Text); tokenCount >= minTokens {
+			return true
+		}
+	}
+	return false
 }
 
 // selectExcerpts divides lines into one section a question and takes a window of each, chosen by the request's seed.

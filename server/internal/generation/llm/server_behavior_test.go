@@ -166,6 +166,29 @@ func TestServerContextBelowMinimumMeansUnavailable(t *testing.T) {
 	assert.ErrorIs(t, err, generation.ErrEngineUnavailable)
 }
 
+func TestSmallerServerContextIsRemembered(t *testing.T) {
+	engine, server := startEngine(t, llmtest.ReplyInOrder(llmtest.Reply{PromptTokens: 10}))
+
+	for range 2 {
+		_, err := engine.Translate(t.Context(), []string{"Hello"}, "de")
+		require.NoError(t, err)
+	}
+
+	requests := server.ListRequests()
+	assert.Less(t, requests[2].MaxTokens, requests[0].MaxTokens)
+}
+
+func TestTextWithUnusuallyFewTokensDoesNotReduceContextForOthers(t *testing.T) {
+	engine, server := startEngine(t, replyToTask("chat", llmtest.Reply{PromptTokens: 10}))
+	_, err := engine.AnswerQuestion(t.Context(), generation.ChatRequest{Source: buildLecture(3), Message: strings.Repeat("哈", 100)})
+	require.Error(t, err)
+
+	_, err = engine.Translate(t.Context(), []string{"Hello"}, "de")
+
+	require.NoError(t, err)
+	assert.Equal(t, server.ListRequests("chat")[0].MaxTokens, server.ListRequests("translation")[0].MaxTokens)
+}
+
 // blockNotes returns a script that holds every notes request until the returned function is called.
 func blockNotes(started chan<- struct{}) (llmtest.Script, func()) {
 	released, release := context.WithCancel(context.Background())
