@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dogear/server/api"
+	"dogear/server/internal/account"
 	"dogear/server/internal/apptest"
 	"dogear/server/internal/item"
 	"dogear/server/internal/transcript"
@@ -180,6 +181,18 @@ func TestReadingSubtitlesMakesTheChargeFinal(t *testing.T) {
 	getTranscript(guest, itemID).RequireStatus(http.StatusOK)
 
 	guest.Refund(itemID).RequireError(http.StatusConflict, api.ErrorCodeChargeFinal)
+}
+
+func TestReadingAPaidTranscriptDoesNotWaitForTheUserLock(t *testing.T) {
+	server := apptest.Start(t)
+	guest := server.NewGuest()
+	itemID := guest.CreateItem(apptest.NewTranscript())
+	tx := server.DB.Begin()
+	defer tx.Rollback()
+	_, err := account.LockUser(tx, guest.User.ID)
+	require.NoError(t, err)
+
+	getTranscript(guest, itemID).RequireStatus(http.StatusOK)
 }
 
 func TestUploadCannotShortenALinkItem(t *testing.T) {

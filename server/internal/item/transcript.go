@@ -3,7 +3,6 @@ package item
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -25,38 +24,45 @@ type StoredTranscript struct {
 }
 
 type transcriptRow struct {
-	ID       int
+	Item     Item `gorm:"embedded"`
+	Revision int
 	Segments []transcript.Segment `gorm:"serializer:json"`
 }
 
 // ReadTranscript returns the item's transcript. It requires a charge that covers the item and makes it final.
 func (r *Repository) ReadTranscript(ctx context.Context, userID, itemID uuid.UUID) (StoredTranscript, error) {
-	var item Item
+	db := r.db.WithContext(ctx)
 	var row transcriptRow
-	err := r.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if _, err := account.LockUser(tx, userID); err != nil {
-			return err
-		}
-		if item, err = lockItem(tx, userID, itemID); err != nil {
-			return err
-		}
-		err = tx.Table("transcripts").Take(&row, "item_id = ?", itemID).Error
-		if errors.Is(err, gorm.ErrRecordNotFound) {
-			return apierror.New(api.ErrorCodeNotFound, "item %s has no transcript", itemID)
-		}
-		if err != nil {
-			return err
-		}
-		return usage.UseCharge(tx, userID, itemID, item.DurationSec)
-	})
-	if err != nil {
-		return StoredTranscript{}, fmt.Errorf("read transcript: %w", err)
+	result := db.Raw(`SELECT items.*, transcripts.id AS revision, segments
+		FROM items JOIN transcripts ON transcripts.item_id = items.id
+		WHERE items.id = ? AND user_id = ?`, itemID, userID).Scan(&row)
+	if result.Error != nil {
+		return StoredTranscript{}, fmt.Errorf("read transcript of item %s: %w", itemID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return StoredTranscript{}, apierror.New(api.ErrorCodeNotFound, "item %s does not exist or has no transcript", itemID)
+	}
+	if err := useChargeForRead(db, row.Item); err != nil {
+		return StoredTranscript{}, err
 	}
 	return StoredTranscript{
-		Transcript: transcript.Transcript{Title: item.Title, Language: item.SourceLang, Segments: row.Segments},
-		Revision:   row.ID,
-		Item:       item,
+		Transcript: transcript.Transcript{Title: row.Item.Title, Language: row.Item.SourceLang, Segments: row.Segments},
+		Revision:   row.Revision,
+		Item:       row.Item,
 	}, nil
+}
+
+// useChargeForRead takes no lock when the charge is final already, which holds for every read after an item's first.
+func useChargeForRead(db *gorm.DB, item Item) error {
+	if isFinal, err := usage.HasFinalCharge(db, item.UserID, item.ID, item.DurationSec); isFinal || err != nil {
+		return err
+	}
+	return db.Transaction(func(tx *gorm.DB) error {
+		if _, err := account.LockUser(tx, item.UserID); err != nil {
+			return err
+		}
+		return usage.UseCharge(tx, item.UserID, item.ID, item.DurationSec)
+	})
 }
 
 // ReplaceSegments stores an item's segments and reports whether they differ from the stored ones. Equal segments

@@ -116,6 +116,16 @@ func insertCharge(tx *gorm.DB, caller account.Caller, attempt Attempt, row charg
 	return nil
 }
 
+// HasFinalCharge reports whether a final charge covers durationSec. It needs no lock, since that state never changes.
+func HasFinalCharge(db *gorm.DB, userID, itemID uuid.UUID, durationSec int) (bool, error) {
+	var chargeCount int64
+	err := selectCoveringCharges(db, userID, itemID, durationSec).Where("state = ?", stateFinal).Count(&chargeCount).Error
+	if err != nil {
+		return false, fmt.Errorf("count final charges of item %s: %w", itemID, err)
+	}
+	return chargeCount > 0, nil
+}
+
 // UseCharge requires a charge that covers durationSec and makes it final. It prefers a charge that is final already,
 // so reading the current transcript leaves the charge of a transcription in progress refundable.
 // tx must hold account.LockUser.
@@ -129,13 +139,10 @@ func UseLatestCharge(tx *gorm.DB, userID, itemID uuid.UUID, durationSec int) err
 }
 
 func finalizeCharge(tx *gorm.DB, userID, itemID uuid.UUID, durationSec int, order string) error {
-	minutes := (durationSec + 59) / 60
 	var covering charge
-	err := tx.Order(order).
-		Take(&covering, "user_id = ? AND item_id = ? AND state <> ? AND minutes >= ?", userID, itemID, stateRefunded, minutes).
-		Error
+	err := selectCoveringCharges(tx, userID, itemID, durationSec).Order(order).Take(&covering).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return apierror.New(api.ErrorCodeChargeRequired, "item %s needs a charge of %d minutes", itemID, minutes)
+		return apierror.New(api.ErrorCodeChargeRequired, "item %s needs a charge of %d minutes", itemID, getChargeMinutes(durationSec))
 	}
 	if err == nil && covering.State == stateOpen {
 		err = tx.Model(&covering).Update("state", stateFinal).Error
@@ -145,3 +152,10 @@ func finalizeCharge(tx *gorm.DB, userID, itemID uuid.UUID, durationSec int, orde
 	}
 	return nil
 }
+
+func selectCoveringCharges(db *gorm.DB, userID, itemID uuid.UUID, durationSec int) *gorm.DB {
+	return db.Model(&charge{}).
+		Where("user_id = ? AND item_id = ? AND state <> ? AND minutes >= ?", userID, itemID, stateRefunded, getChargeMinutes(durationSec))
+}
+
+func getChargeMinutes(durationSec int) int { return (durationSec + 59) / 60 }
