@@ -120,7 +120,7 @@ func (a *App) wireFeatures(ctx context.Context) (err error) {
 	if err := a.wireLinks(ctx); err != nil {
 		return err
 	}
-	if err := a.wireGeneration(ctx); err != nil {
+	if err := a.wireGeneration(); err != nil {
 		return err
 	}
 	a.handlers.HealthHandler = httpapi.NewHealthHandler(map[string]func(context.Context) error{

@@ -1,8 +1,6 @@
 package app
 
 import (
-	"context"
-
 	"dogear/server/internal/generation"
 	"dogear/server/internal/generation/extractive"
 	"dogear/server/internal/generation/llm"
@@ -10,7 +8,7 @@ import (
 )
 
 // wireGeneration wires summaries, quizzes, chat and translation.
-func (a *App) wireGeneration(context.Context) error {
+func (a *App) wireGeneration() error {
 	parts := generation.DatabasePartStore{DB: a.DB}
 	extractiveEngine := extractive.NewEngine()
 	backend := a.dependencies.GenerationBackend

@@ -64,11 +64,11 @@ func Parse(environment map[string]string) (Config, error) {
 	return config, errors.Join(
 		checkSecret("SESSION_SECRET", config.Auth.SessionSecret),
 		checkSecret("DEVICE_HASH_SECRET", config.Auth.DeviceHashSecret),
-		check(config.Auth.SessionSecret != config.Auth.DeviceHashSecret, "SESSION_SECRET and DEVICE_HASH_SECRET must differ"),
-		check(config.Role == RoleAll || config.Role == RoleAPI || config.Role == RoleWorker, "ROLE must be all, api or worker"),
-		check(config.WorkerConcurrency > 0, "WORKER_CONCURRENCY must be at least 1"),
-		check(config.Link.DownloadConcurrency > 0, "LINK_DOWNLOAD_CONCURRENCY must be at least 1"),
-		check(config.Database.MaxConnections > 0, "DATABASE_MAX_CONNECTIONS must be at least 1"),
+		requireCondition(config.Auth.SessionSecret != config.Auth.DeviceHashSecret, "SESSION_SECRET and DEVICE_HASH_SECRET must differ"),
+		requireCondition(config.Role == RoleAll || config.Role == RoleAPI || config.Role == RoleWorker, "ROLE must be all, api or worker"),
+		requireCondition(config.WorkerConcurrency > 0, "WORKER_CONCURRENCY must be at least 1"),
+		requireCondition(config.Link.DownloadConcurrency > 0, "LINK_DOWNLOAD_CONCURRENCY must be at least 1"),
+		requireCondition(config.Database.MaxConnections > 0, "DATABASE_MAX_CONNECTIONS must be at least 1"),
 	)
 }
 
@@ -80,8 +80,8 @@ func ParseProduction(environment map[string]string) (Config, error) {
 	}
 	publicURL, err := url.Parse(config.Auth.PublicURL)
 	return config, errors.Join(
-		check(err == nil && publicURL.Scheme == "https" && publicURL.Host != "", "PUBLIC_URL must be an https URL"),
-		check(config.LLM.BaseURL != "", "LLM_BASE_URL must name an OpenAI-compatible server"),
+		requireCondition(err == nil && publicURL.Scheme == "https" && publicURL.Host != "", "PUBLIC_URL must be an https URL"),
+		requireCondition(config.LLM.BaseURL != "", "LLM_BASE_URL must name an OpenAI-compatible server"),
 	)
 }
 
@@ -90,11 +90,11 @@ func checkSecret(name, secret string) error {
 	for _, character := range secret {
 		characters[character] = true
 	}
-	return check(len(secret) >= minSecretLength && len(characters) >= minSecretDistinctCharacters,
+	return requireCondition(len(secret) >= minSecretLength && len(characters) >= minSecretDistinctCharacters,
 		fmt.Sprintf("%s must be at least %d random characters, such as the output of `openssl rand -hex 32`", name, minSecretLength))
 }
 
-func check(isValid bool, message string) error {
+func requireCondition(isValid bool, message string) error {
 	if isValid {
 		return nil
 	}
