@@ -1,6 +1,8 @@
 import { keepPreviousData, useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { toFailure } from '@/lib/appError';
+import { DOWNLOADABLE_QUALITIES } from '@/services/speech/models/modelCatalog';
 import type { Failure } from '@/types/errors';
 import type { Item } from '@/types/item';
 
@@ -15,13 +17,21 @@ export interface StoredRecording {
 export interface StorageUsage {
   /** The items that have a media file, largest first. */
   recordings: StoredRecording[];
+  modelBytes: number;
+  /** Recordings and downloaded models. */
   usedBytes: number;
   freeBytes: number;
 }
 
 /** `usage` is null while the files are measured. */
 export function useStorageUsage(): { usage: StorageUsage | null; failure: Failure | null; reload(): void } {
-  const { adapters, library } = useServices();
+  const { adapters, library, models } = useServices();
+  const modelBytes = useStore(models.store, (state) =>
+    DOWNLOADABLE_QUALITIES.map((quality) => state[quality]).reduce(
+      (sum, model) => sum + (model.status === 'installed' ? model.bytes : model.receivedBytes),
+      0,
+    ),
+  );
   const items = useLibraryItems().filter((item) => item.mediaPath !== null);
   const { data, error, refetch } = useQuery({
     queryKey: ['storageUsage', items.map((item) => item.id)],
@@ -37,8 +47,8 @@ export function useStorageUsage(): { usage: StorageUsage | null; failure: Failur
     .map((item) => ({ item, bytes: bytesByItemId.get(item.id) ?? 0 }))
     .filter(({ bytes }) => bytes > 0)
     .sort((first, second) => second.bytes - first.bytes);
-  const usedBytes = recordings.reduce((sum, { bytes }) => sum + bytes, 0);
-  return { ...status, usage: { recordings, usedBytes, freeBytes } };
+  const usedBytes = recordings.reduce((sum, { bytes }) => sum + bytes, modelBytes);
+  return { ...status, usage: { recordings, modelBytes, usedBytes, freeBytes } };
 }
 
 export function useRemoveMedia(): UseMutationResult<void, Error, string> {

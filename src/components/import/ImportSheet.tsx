@@ -1,25 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useImportPreview } from '@/hooks/useImportPreview';
-import { useImportActions, useImportSource } from '@/hooks/useImportSource';
+import { useImportSource } from '@/hooks/useImportSource';
 import { useIsOverLimit, useSubmitImport } from '@/hooks/useSubmitImport';
-import { SPACING } from '@/theme';
 
 import { ImportFailureCard } from './ImportFailureCard';
 import { ImportHint } from './ImportHint';
 import { LinkField } from './LinkField';
 import { PreviewCard, PreviewSkeleton } from './PreviewCard';
+import { SourceButtons } from './SourceButtons';
 
 export function ImportSheet(): ReactElement {
   const { t } = useTranslation('import');
   const goBack = useGoBack();
   const source = useImportSource();
-  const { browseFiles, browsePhotos } = useImportActions();
   const state = useImportPreview(source);
   const preview = state.status === 'ready' ? state.preview : null;
   const [requestedLang, setRequestedLang] = useState<string | null>(null);
@@ -42,22 +40,7 @@ export function ImportSheet(): ReactElement {
       {!isCopying && (
         <>
           <LinkField source={source} isInvalid={state.status === 'invalidLink'} />
-          <View style={styles.sources}>
-            <Button
-              variant="secondary"
-              icon="folder-open-outline"
-              label={t('browseFiles')}
-              onPress={browseFiles}
-              style={styles.source}
-            />
-            <Button
-              variant="secondary"
-              icon="images-outline"
-              label={t('fromPhotos')}
-              onPress={browsePhotos}
-              style={styles.source}
-            />
-          </View>
+          <SourceButtons />
         </>
       )}
       {(state.status === 'empty' || state.status === 'invalidLink') && <ImportHint />}
@@ -68,8 +51,3 @@ export function ImportSheet(): ReactElement {
     </SheetPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  source: { flexGrow: 1, paddingHorizontal: SPACING.sm, gap: 6 },
-});

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useCardStyle } from '@/components/ui/Card';
@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PressableView } from '@/components/ui/PressableView';
 import { ThumbnailFrame } from '@/components/ui/ThumbnailFrame';
 import { useDeleteItem } from '@/hooks/useDeleteItem';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useRetryItem } from '@/hooks/useRetryItem';
 import { useThumbnailUri } from '@/hooks/useThumbnailUri';
 import type { Period } from '@/services/library/libraryEntries';
@@ -19,7 +20,6 @@ import { ItemCaption } from './ItemCaption';
 import { ItemStatusLine } from './ItemStatusLine';
 import { SwipeToDelete } from './SwipeToDelete';
 
-const NARROW_WINDOW_WIDTH = 360;
 const CARD_PADDING = 10;
 
 interface ItemRowProps {
@@ -30,7 +30,7 @@ interface ItemRowProps {
 
 export const ItemRow = memo(function ItemRow({ item, period, onOpenMenu }: ItemRowProps): ReactElement {
   const { t, i18n } = useTranslation('library');
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const cardStyle = useCardStyle();
   const thumbnailUri = useThumbnailUri(item);
   const deleteItem = useDeleteItem();
@@ -57,7 +57,7 @@ export const ItemRow = memo(function ItemRow({ item, period, onOpenMenu }: ItemR
               uri={thumbnailUri}
               seed={item.id}
               durationSec={item.durationSec}
-              width={width / fontScale < NARROW_WINDOW_WIDTH ? 72 : 100}
+              width={isNarrow ? 72 : 100}
               tiltDegrees={item.createdAt % 2 === 0 ? -1.5 : 1}
             />
             <View style={styles.texts}>

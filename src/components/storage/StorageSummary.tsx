@@ -13,14 +13,20 @@ import { SPACING } from '@/theme';
 /** A smaller share would draw no bar at all. */
 const MIN_VISIBLE_FRACTION = 0.02;
 
-export function StorageSummary({ usage: { recordings, usedBytes, freeBytes } }: { usage: StorageUsage }): ReactElement {
+export function StorageSummary({ usage }: { usage: StorageUsage }): ReactElement {
+  const { recordings, modelBytes, usedBytes, freeBytes } = usage;
   const { t, i18n } = useTranslation('library');
   const freeText = t('storage.free', { size: formatBytes(freeBytes, i18n.language) });
   const fraction = usedBytes === 0 ? 0 : Math.max(MIN_VISIBLE_FRACTION, usedBytes / (usedBytes + freeBytes));
   return (
     <Card style={styles.card}>
       <AppText variant="figure">{formatBytes(usedBytes, i18n.language)}</AppText>
-      <AppText color="onSurfaceVariant">{t('storage.count', { count: recordings.length })}</AppText>
+      <AppText color="onSurfaceVariant">
+        {t(modelBytes > 0 ? 'storage.countWithModels' : 'storage.count', {
+          count: recordings.length,
+          size: formatBytes(modelBytes, i18n.language),
+        })}
+      </AppText>
       <ProgressBar fraction={fraction} label={freeText} style={styles.spaced} />
       <AppText variant="captionStrong" color="onSurfaceVariant">
         {freeText}
