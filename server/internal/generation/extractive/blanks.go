@@ -51,7 +51,7 @@ func (document *document) listBlanks() []blank {
 			}
 		}
 		for _, occurrence := range sentence.phrases {
-			addBlank(occurrence.start, occurrence.end, occurrence.phrase, document.scoreAnswer(occurrence))
+			addBlank(occurrence.start, occurrence.end, occurrence.phrase, occurrence.scoreAnswer())
 		}
 		for index, token := range sentence.tokens {
 			if token.Is(lexicon.Number) {
@@ -63,24 +63,19 @@ func (document *document) listBlanks() []blank {
 }
 
 // scoreAnswer favours a phrase that recurs, is not in every other sentence, and is defined here.
-func (document *document) scoreAnswer(occurrence phraseOccurrence) float64 {
+func (occurrence phraseOccurrence) scoreAnswer() float64 {
 	frequency := float64(min(len(occurrence.sentenceIndexes), maximumAnswerFrequency))
-	score := occurrence.getSpecificity() * math.Log(2+frequency) * min(fullEvidence, minimumAnswerEvidence+occurrence.evidence)
+	score := occurrence.specificity * math.Log(2+frequency) * min(fullEvidence, minimumAnswerEvidence+occurrence.evidence)
 	if !occurrence.isDelimited {
 		score *= embeddedAnswerFactor
 	}
-	if document.isPervasivePhrase(occurrence.phrase) {
+	if occurrence.isPervasive {
 		score *= pervasiveAnswerFactor
 	}
 	if occurrence.isDefinition {
 		score *= definedAnswerFactor
 	}
 	return score
-}
-
-// isPervasivePhrase reports whether phrase is one word that occurs everywhere, and so fits almost any blank.
-func (document *document) isPervasivePhrase(phrase *phrase) bool {
-	return len(phrase.tokens) == 1 && document.isPervasiveTerm(document.findTerm(phrase.tokens[0].Term))
 }
 
 // scorePrompt rates the sentence without tokens[start:end]. It returns 0 when the rest reveals the answer or says too little.

@@ -41,7 +41,7 @@ const (
 var anaphorFactors = []float64{0.25, 0.7, 0.85}
 
 // estimateClarity returns a value from 0 to 1 for how well the sentence reads to someone who did not watch.
-func (sentence *sentence) estimateClarity(usage usageTable) float64 {
+func (sentence *sentence) estimateClarity() float64 {
 	tokens := sentence.tokens
 	shortness := sentence.wordCount / minimumClearWordCount
 	density := min(1, densityWordCount/sentence.wordCount)
@@ -59,7 +59,7 @@ func (sentence *sentence) estimateClarity(usage usageTable) float64 {
 	if isIncomplete(tokens) {
 		clarity *= incompleteFactor
 	}
-	if !isMainClause(tokens, usage) {
+	if !isMainClause(tokens) {
 		clarity *= fragmentFactor
 	}
 	return clarity
@@ -132,13 +132,13 @@ func isIncomplete(tokens []lexicon.Token) bool {
 }
 
 // isMainClause is false for a dependent clause on its own, a list, and text in which no verb is recognized.
-func isMainClause(tokens []lexicon.Token, usage usageTable) bool {
+func isMainClause(tokens []lexicon.Token) bool {
 	commaCount, hasVerb := 0, false
 	for _, token := range tokens {
 		if isComma(token) {
 			commaCount++
 		}
-		hasVerb = hasVerb || token.Is(lexicon.Auxiliary|lexicon.Preverb|lexicon.Postposition) || usage.isNonNoun(token)
+		hasVerb = hasVerb || token.Is(lexicon.Auxiliary|lexicon.Preverb|lexicon.Postposition|lexicon.UsuallyNonNoun)
 	}
 	const dependentClasses = lexicon.Subordinator | lexicon.Preposition | lexicon.Auxiliary | lexicon.Interrogative
 	isDependent := commaCount == 0 && tokens[0].Is(dependentClasses)

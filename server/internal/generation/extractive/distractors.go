@@ -52,7 +52,7 @@ func (builder *quizBuilder) listPhraseDistractors(blank blank) []string {
 		}
 		score := measureResemblance(blank.phrase, candidate, previous) + associationPoints*association +
 			earlierUsePoints*builder.distractorUseCounts[candidate] + randomPoints*builder.random.Float64()
-		if builder.isPervasivePhrase(candidate) {
+		if candidate.isPervasive {
 			score += pervasivePoints
 		}
 		ranked = append(ranked, rankedPhrase{phrase: candidate, score: score})
@@ -69,16 +69,15 @@ func (builder *quizBuilder) listPhraseDistractors(blank blank) []string {
 
 // measureResemblance scores how well candidate could pass for answer after the word previous.
 func measureResemblance(answer, candidate *phrase, previous lexicon.Token) float64 {
-	answerEnd, candidateEnd := answer.tokens[len(answer.tokens)-1].Word, candidate.tokens[len(candidate.tokens)-1].Word
 	score := nounPhrasePoints*min(candidate.evidence, fullEvidence) + recurrencePoints*min(candidate.evidence, maximumRecurrence) +
-		specificityPoints*min(candidate.getSpecificity(), answer.getSpecificity()) +
-		wordCountDifferencePoints*math.Abs(countWords(answer.tokens)-countWords(candidate.tokens)) +
+		specificityPoints*min(candidate.specificity, answer.specificity) +
+		wordCountDifferencePoints*math.Abs(answer.wordCount-candidate.wordCount) +
 		// Endings carry number, gender and case, and show the kind of an abstract noun, as "-tion" does.
-		sharedSuffixPoints*float64(min(maximumSuffixLength, countSharedSuffixCharacters(answerEnd, candidateEnd)))
+		sharedSuffixPoints*float64(min(maximumSuffixLength, countSharedSuffixCharacters(answer.lastWord, candidate.lastWord)))
 	if candidate.isName == answer.isName {
 		score += sameNameKindPoints
 	}
-	if !answer.isName && isPluralForm(answerEnd) == isPluralForm(candidateEnd) {
+	if !answer.isName && isPluralForm(answer.lastWord) == isPluralForm(candidate.lastWord) {
 		score += samePluralityPoints
 	}
 	if previous.Is(lexicon.Determiner|lexicon.Preposition) && slices.Contains(candidate.previousWords, previous.Word) {

@@ -41,10 +41,9 @@ func newDocument(source transcript.Transcript) *document {
 	document.sentences = splitSentences(source.Segments, document.lexicon)
 	document.indexTerms()
 	document.weighTerms(source.Title)
-	usage := document.countUsage()
-	document.extractPhrases(usage)
+	document.extractPhrases(document.tagWords())
 	for index := range document.sentences {
-		document.sentences[index].clarity = document.sentences[index].estimateClarity(usage)
+		document.sentences[index].clarity = document.sentences[index].estimateClarity()
 	}
 	document.chapters = document.segmentTopics()
 	document.assignChapterTitles()
@@ -57,6 +56,7 @@ func (document *document) indexTerms() {
 		sentence := &document.sentences[sentenceIndex]
 		sentence.wordOffset = document.wordCount
 		document.wordCount += sentence.wordCount
+		sentence.termIDs = make([]int, 0, len(sentence.tokens)/2)
 		for _, token := range sentence.tokens {
 			if token.Term == "" {
 				continue

@@ -37,8 +37,8 @@ func (span phraseSpan) getNext() lexicon.Token     { return getToken(span.tokens
 // weighOccurrence returns the evidence, from its two neighbours, that span is a whole noun phrase.
 func (table usageTable) weighOccurrence(span phraseSpan) (evidence float64, isDelimited bool) {
 	previous, first, last, next := span.getPrevious(), span.getFirst(), span.getLast(), span.getNext()
-	continuesLeft := previous.IsTopical() && table.isPossibleNoun(previous) && table.isCompound(previous, first)
-	continuesRight := table.isPossibleNoun(next) && table.isCompound(last, next)
+	continuesLeft := previous.IsTopical() && isPossibleNoun(previous) && table.isCompound(previous, first)
+	continuesRight := isPossibleNoun(next) && table.isCompound(last, next)
 	endsWithVerbStem := last.Is(lexicon.Unspaced) && last.Is(lexicon.NonNoun) && !next.Is(lexicon.Postposition|lexicon.Punctuation)
 	isInVerbPosition := previous.Is(lexicon.Preverb) && !previous.Is(lexicon.Preposition) ||
 		next.Is(lexicon.Determiner) && !next.Is(lexicon.Unspaced)
@@ -49,7 +49,7 @@ func (table usageTable) weighOccurrence(span phraseSpan) (evidence float64, isDe
 		return weakEvidence, false
 	case continuesLeft, continuesRight, endsWithVerbStem:
 		return 0, false
-	case table.isCapitalized(first) && table.isCapitalized(last):
+	case first.Is(lexicon.UsuallyCapitalized) && last.Is(lexicon.UsuallyCapitalized):
 		return fullEvidence, true
 	case previous.Is(lexicon.Number):
 		// A unit of measurement is no topic.
@@ -63,7 +63,7 @@ func (table usageTable) weighOccurrence(span phraseSpan) (evidence float64, isDe
 	case first.Is(lexicon.Unspaced) && span.end-span.start > maximumUnspacedWordLength:
 		return halfEvidence, true
 	default:
-		return table.weighNounMarkers(span), true
+		return span.weighNounMarkers(), true
 	}
 }
 
@@ -71,24 +71,24 @@ func (table usageTable) weighMultiwordSpan(span phraseSpan) float64 {
 	first, last := span.getFirst(), span.getLast()
 	hasThreeWords := span.end-span.start > 2 && !span.tokens[span.start+1].Is(lexicon.Linker)
 	// A frequent noun and a word that never stands alone as one can be a subject and its verb.
-	canBeClause := table.byWord[first.Word].nounCount >= frequentNounCount && table.byWord[last.Word].nounCount == 0
+	canBeClause := table.getNounCount(first) >= frequentNounCount && table.getNounCount(last) == 0
 	switch {
-	case !first.IsTopical(), table.isNonNoun(first) && !span.getPrevious().Is(lexicon.Determiner):
+	case !first.IsTopical(), first.Is(lexicon.UsuallyNonNoun) && !span.getPrevious().Is(lexicon.Determiner):
 		return modifierEvidence
 	case !last.IsTopical(), hasThreeWords, canBeClause:
 		return halfEvidence
 	default:
-		return table.weighNounMarkers(span)
+		return span.weighNounMarkers()
 	}
 }
 
 // weighNounMarkers looks for the function words that introduce or follow a noun phrase.
-func (table usageTable) weighNounMarkers(span phraseSpan) float64 {
+func (span phraseSpan) weighNounMarkers() float64 {
 	previous, next := span.getPrevious(), span.getNext()
 	switch {
 	case previous.Is(lexicon.Determiner | lexicon.Preposition):
 		return fullEvidence
-	case table.isPossibleNoun(previous), table.isPossibleNoun(next):
+	case isPossibleNoun(previous), isPossibleNoun(next):
 		return weakEvidence
 	case next.Is(lexicon.Postposition | lexicon.Auxiliary), previous.Is(lexicon.Cue):
 		return fullEvidence

@@ -37,10 +37,10 @@ const (
 	specificityPerFollowingWord = 0.7
 )
 
-// rankedPhrase is a phrase and its score in some range of sentences.
+// rankedPhrase is a phrase with its occurrence count and score in some range of sentences.
 type rankedPhrase struct {
 	*phrase
-	score float64
+	count, score float64
 }
 
 // rankPhrases sorts the noun phrases of sentences by frequency, specificity, and the share of totalCounts that falls in
@@ -48,26 +48,27 @@ type rankedPhrase struct {
 func rankPhrases(sentences []sentence, totalCounts map[string]float64) []rankedPhrase {
 	var ranked []rankedPhrase
 	indexesByKey := map[string]int{}
-	counts := map[string]float64{}
 	for sentenceIndex := range sentences {
 		for _, occurrence := range sentences[sentenceIndex].phrases {
-			if counts[occurrence.key]++; counts[occurrence.key] == 1 {
-				indexesByKey[occurrence.key] = len(ranked)
+			index, isFound := indexesByKey[occurrence.key]
+			if !isFound {
+				index, indexesByKey[occurrence.key] = len(ranked), len(ranked)
 				ranked = append(ranked, rankedPhrase{phrase: occurrence.phrase})
 			}
-			entry := &ranked[indexesByKey[occurrence.key]]
+			entry := &ranked[index]
 			if occurrence.isNounPhrase() && (!entry.isNounPhrase() || occurrence.baseFormCount > entry.baseFormCount) {
 				entry.phrase = occurrence.phrase
 			}
+			entry.count++
 			entry.score += occurrence.getWeight(sentenceIndex < openingSentenceCount)
 		}
 	}
 	ranked = slices.DeleteFunc(ranked, func(entry rankedPhrase) bool { return !entry.isNounPhrase() })
 	for index := range ranked {
 		entry := &ranked[index]
-		count := counts[entry.key]
-		entry.score = math.Pow(entry.score, frequencyExponent) * math.Sqrt(count/max(count, totalCounts[entry.key])) * entry.getSpecificity()
-		if count == 1 {
+		share := entry.count / max(entry.count, totalCounts[entry.key])
+		entry.score = math.Pow(entry.score, frequencyExponent) * math.Sqrt(share) * entry.specificity
+		if entry.count == 1 {
 			entry.score *= singleUseFactor
 		}
 	}
@@ -88,13 +89,13 @@ func (occurrence phraseOccurrence) getWeight(isInOpening bool) float64 {
 	return weight
 }
 
-// getSpecificity favours phrases of several words, and long words, which tend to be rare in general use.
-func (phrase *phrase) getSpecificity() float64 {
+// measureSpecificity favours phrases of several words, and long words, which tend to be rare in general use.
+func (phrase *phrase) measureSpecificity() float64 {
 	if (!phrase.tokens[0].IsTopical() && !phrase.isName) || phrase.tokens[len(phrase.tokens)-1].Is(lexicon.General) {
 		return genericSpecificity
 	}
-	if wordCount := countWords(phrase.tokens); wordCount > 1 {
-		return min(multiwordSpecificity, 1+specificityPerFollowingWord*(wordCount-1))
+	if phrase.wordCount > 1 {
+		return min(multiwordSpecificity, 1+specificityPerFollowingWord*(phrase.wordCount-1))
 	}
 	return min(maximumWordSpecificity, baseWordSpecificity+specificityPerByte*float64(len(phrase.getText())))
 }

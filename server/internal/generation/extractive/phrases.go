@@ -16,14 +16,19 @@ type phrase struct {
 	// tokens is the occurrence whose spelling is displayed.
 	tokens []lexicon.Token
 	// key is the sequence of terms, which the inflections of a phrase share.
-	key    string
-	isName bool
+	key       string
+	isName    bool
+	lastWord  string
+	wordCount float64
+	// isPervasive is true for one word that occurs everywhere, and so fits almost any blank.
+	isPervasive bool
 	// isDefined is true when any occurrence is a definition.
 	isDefined bool
 	// baseFormCount counts occurrences that no preposition or noun governs, which are likely to be uninflected.
 	baseFormCount int
 	// evidence adds up, over all occurrences, the signs that the phrase is a whole noun phrase.
-	evidence float64
+	evidence    float64
+	specificity float64
 	// sentenceIndexes has one entry for each occurrence, in ascending order.
 	sentenceIndexes []int
 	// previousWords holds the word before each occurrence.
@@ -47,12 +52,18 @@ func (document *document) extractPhrases(usage usageTable) {
 		sentence := &document.sentences[sentenceIndex]
 		for start := range sentence.tokens {
 			for _, end := range usage.listPhraseEnds(sentence.tokens, start) {
-				text := strings.ToLower(joinTokens(sentence.tokens[start:end]))
-				if phrasesByText[text] == nil {
-					phrasesByText[text] = usage.newPhrase(sentence.tokens[start:end])
-					document.phrases = append(document.phrases, phrasesByText[text])
+				text := sentence.tokens[start].Word
+				if end > start+1 {
+					text = strings.ToLower(joinTokens(sentence.tokens[start:end]))
 				}
-				occurrence := phrasesByText[text].addOccurrence(usage, phraseSpan{sentence.tokens, start, end}, sentenceIndex)
+				phrase, isFound := phrasesByText[text]
+				if !isFound {
+					phrase = usage.newPhrase(sentence.tokens[start:end])
+					phrase.isPervasive = end == start+1 && document.isPervasiveTerm(document.findTerm(sentence.tokens[start].Term))
+					phrasesByText[text] = phrase
+					document.phrases = append(document.phrases, phrase)
+				}
+				occurrence := phrase.addOccurrence(usage, phraseSpan{sentence.tokens, start, end}, sentenceIndex)
 				sentence.phrases = append(sentence.phrases, occurrence)
 			}
 		}
@@ -77,7 +88,7 @@ func (table usageTable) listPhraseEnds(tokens []lexicon.Token, start int) []int 
 			break
 		}
 		hasTopicalWord = hasTopicalWord || last.IsTopical()
-		if hasTopicalWord && wordCount >= 1 && len(last.Text) > 1 && !isJoiner(tokens, index+1) && !table.isNonNoun(last) {
+		if hasTopicalWord && wordCount >= 1 && len(last.Text) > 1 && !isJoiner(tokens, index+1) && !last.Is(lexicon.UsuallyNonNoun) {
 			ends = append(ends, index+1)
 		}
 	}
@@ -103,15 +114,18 @@ func (table usageTable) newPhrase(tokens []lexicon.Token) *phrase {
 	// A word that is capitalized only because it starts a sentence is displayed in lower case.
 	_, initialByteCount := utf8.DecodeRuneInString(first.Text)
 	hasInnerCapital := strings.ContainsFunc(first.Text[initialByteCount:], unicode.IsUpper)
-	if first.Is(lexicon.Capitalized) && !table.capitalizesNouns && !table.isCapitalized(first) && !hasInnerCapital {
+	if first.Is(lexicon.Capitalized) && !table.capitalizesNouns && !first.Is(lexicon.UsuallyCapitalized) && !hasInnerCapital {
 		tokens = slices.Clone(tokens)
 		tokens[0].Text = strings.ToLower(first.Text)
 	}
-	return &phrase{tokens: tokens, key: key, isName: !table.capitalizesNouns && table.isCapitalized(first) && table.isCapitalized(last)}
+	isName := !table.capitalizesNouns && first.Is(lexicon.UsuallyCapitalized) && last.Is(lexicon.UsuallyCapitalized)
+	result := &phrase{tokens: tokens, key: key, isName: isName, lastWord: last.Word, wordCount: countWords(tokens)}
+	result.specificity = result.measureSpecificity()
+	return result
 }
 
 func (phrase *phrase) addOccurrence(usage usageTable, span phraseSpan, sentenceIndex int) phraseOccurrence {
-	if first := span.getFirst(); span.start > 0 && first.Is(lexicon.Capitalized) == usage.isCapitalized(first) {
+	if first := span.getFirst(); span.start > 0 && first.Is(lexicon.Capitalized) == first.Is(lexicon.UsuallyCapitalized) {
 		phrase.tokens = span.tokens[span.start:span.end]
 	}
 	evidence, isDelimited := usage.weighOccurrence(span)

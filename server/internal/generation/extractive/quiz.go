@@ -16,6 +16,8 @@ const (
 	seedVariation = 0.35
 	// repeatedFigureFactor multiplies the scores of the other figures each time one is selected.
 	repeatedFigureFactor = 0.8
+	// maximumBlankCount bounds the best blanks from which the questions are selected.
+	maximumBlankCount = 1500
 	// maximumFailureCount bounds the blanks that are tried in vain, for lack of distractors.
 	maximumFailureCount = 50
 )
@@ -40,6 +42,8 @@ func (document *document) createQuiz(count int, seed uint64) ([]generation.Quest
 	for index := range blanks {
 		blanks[index].score *= 1 - seedVariation*builder.random.Float64()
 	}
+	slices.SortFunc(blanks, func(left, right blank) int { return cmp.Compare(right.score, left.score) })
+	blanks = blanks[:min(len(blanks), maximumBlankCount)]
 	for failureCount := 0; len(builder.questions) < count; {
 		if len(blanks) == 0 || failureCount == maximumFailureCount {
 			return nil, generation.ErrTranscriptTooShort

@@ -99,7 +99,7 @@ func (sentence *sentence) weighDefinition() float64 {
 	for _, occurrence := range sentence.phrases {
 		if occurrence.isDefinedSubject() {
 			frequency := min(maximumDefinedPhraseWeight, float64(len(occurrence.sentenceIndexes))+0.5)
-			weight = max(weight, occurrence.getSpecificity()*math.Log(frequency))
+			weight = max(weight, occurrence.specificity*math.Log(frequency))
 		}
 	}
 	return weight

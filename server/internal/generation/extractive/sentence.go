@@ -29,7 +29,9 @@ type sentence struct {
 
 // listDistinctTerms returns the sorted IDs of the sentence's terms.
 func (sentence *sentence) listDistinctTerms() []int {
-	return slices.Compact(slices.Sorted(slices.Values(sentence.termIDs)))
+	termIDs := slices.Clone(sentence.termIDs)
+	slices.Sort(termIDs)
+	return slices.Compact(termIDs)
 }
 
 func (sentence *sentence) hasClass(class lexicon.Class) bool {

@@ -76,7 +76,7 @@ const (
 	// Query frames a question without naming its topic, such as "explain" or "video".
 	Query
 
-	// The tokenizer derives the remaining classes from a token's characters.
+	// The tokenizer derives these classes from a token's characters.
 
 	// Punctuation has no letter or digit.
 	Punctuation
@@ -86,6 +86,13 @@ const (
 	Unspaced
 	// NonNoun ends with a suffix of verbs, adjectives or adverbs.
 	NonNoun
+
+	// The caller assigns the remaining classes from the contexts of a word in a whole transcript.
+
+	// UsuallyCapitalized is capitalized inside sentences: a name, or in German any noun.
+	UsuallyCapitalized
+	// UsuallyNonNoun is probably a verb, adjective or adverb.
+	UsuallyNonNoun
 )
 
 // classesByName maps each line name of a word list to the classes that it assigns.
