@@ -43,6 +43,8 @@ export async function createTestServices(
   { adapters, backend }: TestDevice = createTestDevice(),
 ): Promise<TestServices> {
   const services = await createServices(adapters);
+  // Launches share one SQL connection, so the migrations must end before a relaunch starts its own.
+  await services.database.selectRows('SELECT 1', []);
   if (!services.session.store.getState().user) {
     const { token, user } = backend.state;
     await services.session.save({ token, user, expiresAt: '2100-01-01T00:00:00Z' });

@@ -1,11 +1,10 @@
 import { createTestServices } from '@test/createTestServices';
-import { relaunchServices } from '@test/relaunchServices';
 
 let stopServices;
 
 /** Returns once the synchronization at launch has ended. */
 async function launch(previousLaunch) {
-  const device = await relaunchServices(previousLaunch ?? (await createTestServices()));
+  const device = await createTestServices(previousLaunch);
   stopServices = device.services.startAccountServices();
   await runPendingWork();
   return { ...device, isPro: () => device.services.entitlement.store.getState().isPro };
@@ -36,6 +35,18 @@ test('a pending payment gives Pro when the store approves it', async () => {
 
   adapters.storeBilling.completePayment('monthly');
   await runPendingWork();
+
+  expect(isPro()).toBe(true);
+});
+
+test('a renewal that the server has not heard of gives Pro at the next launch', async () => {
+  const firstLaunch = await createTestServices();
+  const { state } = firstLaunch.backend;
+  await firstLaunch.services.billing.purchase('monthly');
+  jest.setSystemTime(Date.parse(state.user.proExpiresAt));
+  state.user = { ...state.user, plan: 'free', proExpiresAt: undefined };
+
+  const { isPro } = await launch(firstLaunch);
 
   expect(isPro()).toBe(true);
 });

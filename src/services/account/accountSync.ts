@@ -28,8 +28,9 @@ export function startAccountSync(dependencies: Dependencies): Unsubscribe {
 
   async function sendRequests(): Promise<void> {
     await pendingDeletions.sendDue();
-    // The plan precedes the usage, because a charge stored offline may need Pro.
-    for (const step of [auth.refreshTokenIfDue, billing.refreshPlan, usage.refresh]) {
+    // The plan goes first: a token refresh replaces the expired plan that calls for a renewed receipt, and a charge
+    // stored offline may need Pro.
+    for (const step of [billing.refreshPlan, auth.refreshTokenIfDue, usage.refresh]) {
       const { user, isExpired } = session.store.getState();
       if (!user || isExpired) return;
       await step().catch((error: unknown) => {

@@ -1,7 +1,6 @@
 import { BackendError } from '@test/backend/state';
 import { createTestItem } from '@test/createTestItem';
 import { createTestDevice, createTestServices } from '@test/createTestServices';
-import { relaunchServices } from '@test/relaunchServices';
 
 import { createServices } from '../createServices';
 
@@ -35,7 +34,7 @@ test.each([' User@Example.org ', 'user@example.org', 'USER@EXAMPLE.ORG\n'])(
   },
 );
 
-test.each(["o'neil+notes@example.org", 'jürgen@example.org'])('%j is accepted', async (email) => {
+test.each(["o'neil+notes@example.org", 'user@bücher.example'])('%j is accepted', async (email) => {
   const { services } = await createTestServices();
 
   await expect(services.auth.sendSignInLink(email, 'en')).resolves.toBe(email);
@@ -54,7 +53,7 @@ test('the recipient of a link is known after a relaunch, for a resend', async ()
   const firstLaunch = await createTestServices();
   await firstLaunch.services.auth.sendSignInLink('user@example.org', 'en');
 
-  const { services } = await relaunchServices(firstLaunch);
+  const { services } = await createTestServices(firstLaunch);
 
   await expect(services.auth.getLinkRecipient()).resolves.toBe('user@example.org');
 });
@@ -105,7 +104,7 @@ test('a kill while the items move is completed at the next launch', async () => 
     .mockRejectedValue(new Error('Killed'));
   await expect(firstLaunch.services.auth.signInWithLink('token')).rejects.toThrow('Killed');
 
-  const { services } = await relaunchServices(firstLaunch);
+  const { services } = await createTestServices(firstLaunch);
 
   expect(listOwnItemIds(services)).toEqual(['item-1', 'item-2']);
 });
@@ -114,7 +113,7 @@ test("a kill after only the account's token was stored is completed by the next 
   const firstLaunch = await createGuestWithItems();
   const { token, user } = firstLaunch.backend.routes['POST /auth/verify']();
   await firstLaunch.adapters.secureStore.setValue('session-token', token);
-  const { services } = await relaunchServices(firstLaunch);
+  const { services } = await createTestServices(firstLaunch);
 
   await services.billing.refreshPlan();
 

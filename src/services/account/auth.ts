@@ -37,8 +37,9 @@ export function createAuthService(core: CoreServices): AuthService {
   let tokenRefreshedAt = 0;
 
   async function signIn(requestSession: () => Promise<Session>): Promise<SignInOutcome> {
-    // The server moves a guest's data only for a valid token. This call renews an expired one.
-    if (session.store.getState().user?.isGuest) await api.getCurrentUser();
+    const { user, isExpired } = session.store.getState();
+    // The server moves a guest's data only for a valid token. This call renews a rejected one.
+    if (user?.isGuest && !isExpired) await api.getCurrentUser();
     const newSession = await requestSession();
     await linkRequests.delete(LINK_REQUEST_ID);
     if (await pendingDeletions.completeAccountDeletion(newSession)) return 'accountDeleted';

@@ -66,6 +66,15 @@ describe('purchase', () => {
     expect(outcomes).toEqual(['unverified', 'purchased']);
     expect(storePurchase).toHaveBeenCalledTimes(1);
   });
+
+  test('takes no payment when the store account already has a subscription', async () => {
+    const { billing, storeBilling } = await createWithStore(FINISHED_SUBSCRIPTION);
+    const storePurchase = jest.spyOn(storeBilling, 'purchase');
+
+    await expect(billing.purchase('monthly')).resolves.toBe('purchased');
+
+    expect(storePurchase).not.toHaveBeenCalled();
+  });
 });
 
 describe('restore', () => {

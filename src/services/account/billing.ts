@@ -13,7 +13,7 @@ export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'cancelled';
 export interface BillingService {
   /** Returns at least one plan, the yearly one first. */
   getPlans(): Promise<Plan[]>;
-  /** Rejects only when nothing was paid, or with `receipt_invalid`. */
+  /** Restores an active subscription instead of buying. Rejects only when nothing was paid, or with `receipt_invalid`. */
   purchase(planId: PlanId): Promise<PurchaseOutcome>;
   /** Moves the store account's subscription to the signed-in user. */
   restore(): Promise<RestoreOutcome>;
@@ -78,6 +78,9 @@ export function createBillingService(
       // No payment starts while the server cannot verify it, or when the user already has Pro.
       await enqueue(refreshPlan);
       if (entitlement.store.getState().isPro) return 'purchased';
+      // Google Play would sell the second plan beside a subscription that another account holds, and bill both.
+      const activeReceipt = await storeBilling.getReceipt();
+      if (activeReceipt && (await enqueue(() => submitReceipt(activeReceipt)))) return 'purchased';
       const result = await storeBilling.purchase(planId, session.getUserId());
       return result.status === 'purchased' ? verifyPurchase(result.receipt) : result.status;
     },

@@ -113,3 +113,29 @@ test('an account with an expired token is deleted by its next sign-in, which lea
   expect(backend.requests.at(-1)).toMatchObject({ route: 'DELETE /me', token: 'account-token' });
   expect(services.session.store.getState().user).toBeNull();
 });
+
+describe('when a user signs in after a deletion that failed', () => {
+  async function signInAfterFailedDeletion() {
+    const device = await createWithData();
+    const { services, adapters, backend } = device;
+    jest.spyOn(adapters.files, 'deletePath').mockRejectedValueOnce(new Error('The file is busy.'));
+    await expect(services.dataDeletion.deleteAll()).rejects.toThrow('The file is busy.');
+    await services.auth.signInWithLink('token');
+    await services.items.insert(createTestItem({ id: 'new-item', userId: backend.state.user.id }));
+    return device;
+  }
+
+  test('the next launch keeps the new library', async () => {
+    const { services } = await createTestServices(await signInAfterFailedDeletion());
+
+    expect(services.items.get('new-item')).toMatchObject({ isDeleted: false });
+  });
+
+  test('a second deletion deletes the new account', async () => {
+    const { services, backend } = await signInAfterFailedDeletion();
+
+    await services.dataDeletion.deleteAll();
+
+    expect(backend.listRequests('DELETE /me').at(-1)).toMatchObject({ token: 'account-token' });
+  });
+});

@@ -11,6 +11,9 @@ import type { AccountServices } from '.';
 
 const MARKER_ID = 'current';
 
+/** Stored from the start of a deletion to its end. */
+const markerSchema = z.object({ userId: z.string(), isRequestStored: z.boolean() });
+
 /** The tables that the deletion itself still needs while it removes all other records. */
 const RETAINED_KEY_PREFIXES = ['dataDeletion:', 'pendingDeletion:', 'session:'];
 
@@ -26,18 +29,20 @@ type Dependencies = CoreServices & AccountServices & SpeechServices & LibrarySer
 /** Before it resolves, it completes a deletion that a kill interrupted. */
 export async function createDataDeletion(dependencies: Dependencies): Promise<DataDeletion> {
   const { adapters, library, models, pendingDeletions, records, session, settings, usage } = dependencies;
-  const markers = records.openTable('dataDeletion', z.object({ isRequestStored: z.boolean() }));
+  const markers = records.openTable('dataDeletion', markerSchema);
   const store = createStore<{ isDeleted: boolean }>(() => ({ isDeleted: false }));
   session.store.subscribe(({ user }) => user && store.setState({ isDeleted: false }));
 
   async function storeServerRequest(): Promise<void> {
     const { user, token, isExpired } = session.store.getState();
+    if (!user) return;
     // From here on, a guest whose token is rejected must not be signed in to a new account.
     session.markExpired();
-    if ((await markers.get(MARKER_ID))?.isRequestStored) return;
-    await markers.put(MARKER_ID, { isRequestStored: false });
-    if (user) await pendingDeletions.add({ kind: 'account', id: user.id }, isExpired ? null : token);
-    await markers.put(MARKER_ID, { isRequestStored: true });
+    const marker = await markers.get(MARKER_ID);
+    if (marker?.userId === user.id && marker.isRequestStored) return;
+    await markers.put(MARKER_ID, { userId: user.id, isRequestStored: false });
+    await pendingDeletions.add({ kind: 'account', id: user.id }, isExpired ? null : token);
+    await markers.put(MARKER_ID, { userId: user.id, isRequestStored: true });
   }
 
   async function wipeDevice(): Promise<void> {
@@ -57,7 +62,12 @@ export async function createDataDeletion(dependencies: Dependencies): Promise<Da
     store.setState({ isDeleted: true });
   }
 
-  if (await markers.get(MARKER_ID)) await wipeDevice().then(signOut);
+  const storedMarker = await markers.get(MARKER_ID);
+  if (storedMarker) {
+    // A user who signed in after the deletion failed keeps the library.
+    if (storedMarker.userId !== session.store.getState().user?.id) await markers.delete(MARKER_ID);
+    else await wipeDevice().then(signOut);
+  }
 
   return {
     store,

@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { createTestItem } from '@test/createTestItem';
 import { createTestServices } from '@test/createTestServices';
-import { relaunchServices } from '@test/relaunchServices';
 
 const DAY_MS = 24 * 3_600_000;
 const CHARGES = [5, 12, 20, 31, 45].map((minutes, index) => ({ itemId: `item-${index}`, attempt: 1, minutes }));
@@ -47,7 +46,7 @@ async function runSteps(steps, checkState = () => undefined) {
     refresh: () => device.services.usage.refresh(),
     signIn: () => device.services.auth.signInWithLink('token'),
     toggleNetwork: async () => adapters.network.setState(({ isOnline }) => ({ isOnline: !isOnline })),
-    relaunch: async () => (device = await relaunchServices(device)),
+    relaunch: async () => (device = await createTestServices(device)),
     async midnight() {
       const now = Date.parse(serverUsage.resetsAt);
       jest.spyOn(Date, 'now').mockReturnValue(now);

@@ -1,7 +1,6 @@
 import { BackendError } from '@test/backend/state';
 import { createTestItem } from '@test/createTestItem';
 import { createTestServices } from '@test/createTestServices';
-import { relaunchServices } from '@test/relaunchServices';
 
 const CHARGE = { itemId: 'item-1', attempt: 1, minutes: 12 };
 
@@ -34,6 +33,16 @@ describe('online', () => {
     await expect(usage.charge(CHARGE)).rejects.toMatchObject({ code: 'minutes_exhausted' });
 
     expect(getMinutesUsed()).toBe(55);
+  });
+
+  test('a refused charge ends a Pro that the server no longer grants', async () => {
+    const { services, usage, backend } = await createWithUsage(55);
+    await services.billing.purchase('monthly');
+    backend.state.user = { ...backend.state.user, plan: 'free', proExpiresAt: undefined };
+
+    await expect(usage.charge(CHARGE)).rejects.toMatchObject({ code: 'minutes_exhausted' });
+
+    expect(services.entitlement.store.getState().isPro).toBe(false);
   });
 
   test('a charge that times out is not recorded', async () => {
@@ -118,7 +127,7 @@ describe('offline', () => {
     const firstLaunch = await createWithUsage(20, { isOnline: false });
     await firstLaunch.usage.charge(CHARGE);
 
-    const { services } = await relaunchServices(firstLaunch);
+    const { services } = await createTestServices(firstLaunch);
 
     expect(services.usage.store.getState().minutesUsed).toBe(32);
   });
@@ -127,7 +136,7 @@ describe('offline', () => {
     const firstLaunch = await createWithUsage(48);
     await firstLaunch.usage.charge(CHARGE);
     firstLaunch.setOnline(false);
-    const { services } = await relaunchServices(firstLaunch);
+    const { services } = await createTestServices(firstLaunch);
 
     await services.usage.charge(CHARGE);
 

@@ -71,6 +71,8 @@ export async function createUsageService(
       if (hasErrorCode(error, 'minutes_exhausted')) {
         if (ledger.getCharge(charge)) await ledger.putCharge({ ...charge, status: 'refused' });
         await readServerUsage().catch(logUnlessOffline);
+        // The server never refuses Pro, so the subscription was refunded or moved to another account.
+        if (entitlement.store.getState().isPro) await session.updateUser(api.getCurrentUser).catch(logUnlessOffline);
       }
       throw error;
     }

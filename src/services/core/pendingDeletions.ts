@@ -19,6 +19,8 @@ const deletionRecordSchema = z.object({
   ownerId: z.string(),
   isOwnerGuest: z.boolean(),
   tokenExpiresAt: z.string().nullable(),
+  /** True once a request may have reached the server. */
+  isSent: z.boolean(),
   /** True once the server has rejected the stored token. The deletion then waits for a token of its owner. */
   isTokenRejected: z.boolean(),
 });
@@ -47,7 +49,7 @@ export interface PendingDeletions {
 }
 
 interface Dependencies {
-  adapters: Pick<Adapters, 'secureStore' | 'logError'>;
+  adapters: Pick<Adapters, 'secureStore' | 'network' | 'logError'>;
   records: RecordStore;
   session: SessionService;
   httpClient: HttpClient;
@@ -93,6 +95,7 @@ export async function loadPendingDeletions(dependencies: Dependencies): Promise<
   /** Returns false when the token is rejected and the deletion may not have been applied. */
   async function sendWithStoredToken(record: DeletionRecord): Promise<boolean> {
     const token = await adapters.secureStore.getValue(getTokenKey(record));
+    if (!record.isSent && adapters.network.getState().isOnline) await putRecord({ ...record, isSent: true });
     try {
       await httpClient(createRequest(record), token);
       return true;
@@ -100,7 +103,7 @@ export async function loadPendingDeletions(dependencies: Dependencies): Promise<
       if (!hasErrorCode(error, 'unauthorized')) throw error;
       // Deleting an account revokes its tokens, so an unexpired token is rejected when the deletion is repeated.
       const isUnexpired = token !== null && Date.parse(record.tokenExpiresAt ?? '') > Date.now();
-      if (record.kind === 'account' && isUnexpired) return true;
+      if (record.kind === 'account' && record.isSent && isUnexpired) return true;
       await putRecord({ ...record, isTokenRejected: true });
       return false;
     }
@@ -152,7 +155,7 @@ export async function loadPendingDeletions(dependencies: Dependencies): Promise<
       const { user, expiresAt } = session.store.getState();
       const owner = { ownerId: session.getUserId(), isOwnerGuest: user?.isGuest === true };
       if (token !== null) await adapters.secureStore.setValue(getTokenKey(deletion), token);
-      await putRecord({ ...deletion, ...owner, tokenExpiresAt: expiresAt, isTokenRejected: false });
+      await putRecord({ ...deletion, ...owner, tokenExpiresAt: expiresAt, isSent: false, isTokenRejected: false });
       retryAt = 0;
     },
     sendDue: () => enqueue(sendDueRecords),
