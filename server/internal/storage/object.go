@@ -4,10 +4,14 @@ import (
 	"context"
 	"fmt"
 	"io"
+	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 )
+
+// openTimeout bounds Open, whose context has no deadline when it serves a download.
+const openTimeout = 10 * time.Second
 
 // Object is an io.ReadSeekCloser over a stored object, suitable for http.ServeContent.
 // The first Read after a Seek starts a Range request at that offset.
@@ -20,7 +24,9 @@ type Object struct {
 
 // Open returns the object at key, or ErrNotFound. ctx applies to every Read.
 func (s *Store) Open(ctx context.Context, key string) (*Object, error) {
-	info, err := s.Stat(ctx, key)
+	statContext, cancel := context.WithTimeout(ctx, openTimeout)
+	defer cancel()
+	info, err := s.Stat(statContext, key)
 	if err != nil {
 		return nil, err
 	}

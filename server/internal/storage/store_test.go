@@ -1,7 +1,10 @@
 package storage_test
 
 import (
+	"context"
 	"io"
+	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
 
@@ -71,4 +74,16 @@ func TestPingFailsWithoutBucket(t *testing.T) {
 	config.Bucket += "-missing"
 
 	assert.ErrorContains(t, storage.New(config).Ping(t.Context()), config.Bucket)
+}
+
+func TestOpenEndsWhenTheServerHangs(t *testing.T) {
+	server := httptest.NewServer(http.HandlerFunc(func(_ http.ResponseWriter, request *http.Request) {
+		<-request.Context().Done()
+	}))
+	defer server.Close()
+	store := storage.New(storage.Config{Endpoint: server.URL, Region: "us-east-1", Bucket: "test", AccessKeyID: "test", SecretAccessKey: "test"})
+
+	_, err := store.Open(t.Context(), "audio.m4a")
+
+	assert.ErrorIs(t, err, context.DeadlineExceeded)
 }
