@@ -16,6 +16,7 @@ import (
 
 	"dogear/server/internal/app"
 	"dogear/server/internal/config"
+	"dogear/server/internal/link/source"
 	"dogear/server/internal/mailer/mailertest"
 	"dogear/server/internal/netguard"
 	"dogear/server/internal/ratelimit"
@@ -91,6 +92,8 @@ func newDependencies(settings config.Config, environment variables) app.Dependen
 		Stores:     newBillingStores(),
 		LinkPolicy: netguard.NewPolicy(listLinkHosts(environment)...),
 		Middleware: []gin.HandlerFunc{allowLoopbackOrigins()},
+		// The release in a Linux distribution is often older than production accepts.
+		MinYtdlpVersion: source.AnyYtdlpVersion,
 	}
 	if settings.LLM.BaseURL == "" {
 		dependencies.GenerationBackend = newLabellingBackend()

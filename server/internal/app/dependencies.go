@@ -24,6 +24,8 @@ type Dependencies struct {
 	Stores     billing.Stores
 	// LinkPolicy's zero value admits public addresses only.
 	LinkPolicy netguard.Policy
+	// MinYtdlpVersion's zero value refuses the releases that can bypass LinkPolicy.
+	MinYtdlpVersion string
 	// GenerationBackend replaces the LLM server of Config.LLM when it is not nil.
 	GenerationBackend generation.Backend
 	// Middleware runs before routing.

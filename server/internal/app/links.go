@@ -17,8 +17,13 @@ const downloadShutdownTimeout = 100 * time.Millisecond
 // wireLinks wires link import, stored media, model files and status events.
 func (a *App) wireLinks(ctx context.Context) error {
 	logger := a.dependencies.Logger
-	if err := source.CheckTools(); err != nil {
-		logger.WarnContext(ctx, "links will fail until the missing programs are installed", "error", err)
+	fetcher := source.NewFetcher(source.Options{
+		Policy:          a.dependencies.LinkPolicy,
+		TempDirectory:   a.Config.Link.TempDirectory,
+		MinYtdlpVersion: a.dependencies.MinYtdlpVersion,
+	})
+	if err := fetcher.CheckTools(ctx); err != nil {
+		logger.WarnContext(ctx, "links fail until a program is installed or upgraded", "error", err)
 	}
 	hub, err := events.NewHub(ctx, a.Redis)
 	if err != nil {
@@ -30,7 +35,7 @@ func (a *App) wireLinks(ctx context.Context) error {
 		Redis:          a.Redis,
 		RedisNamespace: a.Config.RedisNamespace,
 		Store:          a.Store,
-		Fetcher:        source.NewFetcher(source.Options{Policy: a.dependencies.LinkPolicy, TempDirectory: a.Config.Link.TempDirectory}),
+		Fetcher:        fetcher,
 		Publisher:      a.Events,
 		Queue:          a.Queue,
 		DownloadQueue:  queue.New(a.Redis, a.Config.RedisNamespace+"-downloads", logger),

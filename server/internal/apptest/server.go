@@ -21,6 +21,7 @@ import (
 	"dogear/server/internal/app"
 	"dogear/server/internal/config"
 	"dogear/server/internal/database/databasetest"
+	"dogear/server/internal/link/source"
 	"dogear/server/internal/mailer/mailertest"
 	"dogear/server/internal/storage/storagetest"
 )
@@ -62,6 +63,7 @@ func Start(t testing.TB, options ...Option) *Server {
 	require.NoError(t, err)
 	clock := NewClock()
 	dependencies.Now = clock.Now
+	dependencies.MinYtdlpVersion = source.AnyYtdlpVersion
 	dependencies.RateLimits = dependencies.RateLimits.Multiply(rateLimitFactor)
 	for _, option := range options {
 		option(&settings, &dependencies)

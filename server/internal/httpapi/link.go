@@ -20,7 +20,7 @@ func NewLinkHandler(links *link.Service) *LinkHandler {
 
 // PreviewLink implements POST /links/preview.
 func (h *LinkHandler) PreviewLink(ctx context.Context, request api.PreviewLinkRequestObject) (api.PreviewLinkResponseObject, error) {
-	media, err := h.links.PreviewLink(ctx, request.Body.URL)
+	media, err := h.links.PreviewLink(ctx, getCaller(ctx).User.ID, request.Body.URL)
 	if err != nil {
 		return nil, err
 	}

@@ -1,10 +1,8 @@
 package link_test
 
 import (
-	"net/http"
 	"os"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -61,27 +59,10 @@ func (f *fixture) addMP3() string {
 	return f.site.AddFile("/talk.mp3", linktest.GenerateMP3(f.t, 5))
 }
 
-// pauseDownloads serves the first half of content at path, and the rest only after resume.
-// A connection stays open until resume or until the client leaves.
-func (f *fixture) pauseDownloads(path string, content []byte) (started <-chan struct{}, resume func()) {
-	startedChannel, resumed := make(chan struct{}), make(chan struct{})
-	signalStart := sync.OnceFunc(func() { close(startedChannel) })
-	f.site.Handle(path, func(writer http.ResponseWriter, request *http.Request) {
-		_, _ = writer.Write(content[:len(content)/2])
-		signalStart()
-		select {
-		case <-resumed:
-			_, _ = writer.Write(content[len(content)/2:])
-		case <-request.Context().Done():
-		}
-	})
-	return startedChannel, func() { close(resumed) }
-}
-
 // startPausedImport returns a subtitled item once its audio download is in progress.
 func (f *fixture) startPausedImport() (itemID uuid.UUID, resume func()) {
 	preview := f.preview(f.addSubtitledPage(20))
-	started, resume := f.pauseDownloads("/video.mp4", linktest.GenerateVideo(f.t, 20))
+	started, resume := f.site.AddPausedFile("/video.mp4", linktest.GenerateVideo(f.t, 20))
 	itemID = f.importLink(preview.URL)
 	select {
 	case <-started:
@@ -114,7 +95,7 @@ func (f *fixture) getItem(itemID uuid.UUID) api.Item {
 func (f *fixture) waitUntil(description string, condition func() bool) {
 	f.t.Helper()
 	for deadline := time.Now().Add(waitTimeout); !condition(); time.Sleep(pollInterval) {
-		require.True(f.t, time.Now().Before(deadline), "timed out waiting until %s", description)
+		require.True(f.t, time.Now().Before(deadline), "timeout before %s", description)
 	}
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"dogear/server/api"
 	"dogear/server/internal/apierror"
@@ -19,10 +20,15 @@ const (
 	leaseDuration = 10 * time.Second
 	// leaseRenewalInterval is also how soon a run notices that its item was deleted.
 	leaseRenewalInterval = time.Second
+	// firstRetryDelay is multiplied by the square of the attempt count.
+	firstRetryDelay = 5 * time.Second
+
+	// isLeaseFree is the SQL condition under which a run can start.
+	isLeaseFree = "(run_id IS NULL OR lease_ends_at < now())"
 )
 
-// errLeaseLost ends a run whose item was deleted, or was taken over after its lease ended.
-var errLeaseLost = errors.New("the run no longer holds the item's lease")
+// errLeaseLost ends a run whose item was deleted or belongs to another run.
+var errLeaseLost = errors.New("the run does not hold the item's lease")
 
 // lease is one run's exclusive right to change an item. It uses the database's clock, which all workers share.
 type lease struct {
@@ -31,27 +37,23 @@ type lease struct {
 	attemptCount int
 }
 
-// acquireLease waits out the lease of a killed worker. It returns errLeaseLost if a live run keeps renewing its own.
+// acquireLease returns errLeaseLost while another run holds the lease.
 func (s *Service) acquireLease(ctx context.Context, itemID uuid.UUID) (lease, error) {
 	acquired := lease{itemID: itemID, runID: uuid.New()}
-	for range leaseDuration/leaseRenewalInterval + 1 {
-		result := s.DB.WithContext(ctx).Raw(`UPDATE link_fetches
-			SET run_id = ?, lease_ends_at = now() + make_interval(secs => ?), attempt_count = attempt_count + 1
-			WHERE item_id = ? AND (run_id IS NULL OR lease_ends_at < now()) RETURNING attempt_count`,
-			acquired.runID, leaseDuration.Seconds(), itemID).Scan(&acquired.attemptCount)
-		if result.Error != nil {
-			return lease{}, fmt.Errorf("acquire lease of item %s: %w", itemID, result.Error)
-		}
-		if result.RowsAffected > 0 {
-			return acquired, nil
-		}
-		select {
-		case <-ctx.Done():
-			return lease{}, ctx.Err()
-		case <-time.After(leaseRenewalInterval):
-		}
+	result := s.DB.WithContext(ctx).Raw(`UPDATE link_fetches SET run_id = ?, lease_ends_at = ?, attempt_count = attempt_count + 1
+		WHERE item_id = ? AND `+isLeaseFree+` RETURNING attempt_count`,
+		acquired.runID, addToDatabaseTime(leaseDuration), itemID).Scan(&acquired.attemptCount)
+	if result.Error != nil {
+		return lease{}, fmt.Errorf("acquire lease of item %s: %w", itemID, result.Error)
 	}
-	return lease{}, errLeaseLost
+	if result.RowsAffected == 0 {
+		return lease{}, errLeaseLost
+	}
+	return acquired, nil
+}
+
+func addToDatabaseTime(duration time.Duration) clause.Expr {
+	return gorm.Expr("now() + make_interval(secs => ?)", duration.Seconds())
 }
 
 // keepLease renews held until ctx ends, and calls cancel if it is lost. A database error only skips one renewal.
@@ -69,12 +71,18 @@ func (s *Service) keepLease(ctx context.Context, held lease, cancel context.Canc
 }
 
 func (l lease) renew(db *gorm.DB) error {
-	return l.update(db, map[string]any{"lease_ends_at": gorm.Expr("now() + make_interval(secs => ?)", leaseDuration.Seconds())})
+	return l.update(db, map[string]any{"lease_ends_at": addToDatabaseTime(leaseDuration)})
 }
 
-// release lets another run start at once. The attempt still counts.
+// release lets another run start at once. The attempt does not count, since a shutdown says nothing about the item.
 func (l lease) release(db *gorm.DB) error {
-	return l.update(db, map[string]any{"run_id": nil})
+	return l.update(db, map[string]any{"run_id": nil, "attempt_count": l.attemptCount - 1})
+}
+
+// delayRetry keeps the lease without a run, so that the attempts span an outage.
+func (l lease) delayRetry(db *gorm.DB) error {
+	delay := firstRetryDelay * time.Duration(l.attemptCount*l.attemptCount)
+	return l.update(db, map[string]any{"lease_ends_at": addToDatabaseTime(delay)})
 }
 
 // finish releases the lease after a step has reached its result, so the next step starts with no attempts.

@@ -8,6 +8,8 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
+
 	"dogear/server/api"
 	"dogear/server/internal/apierror"
 	"dogear/server/internal/link/source"
@@ -22,7 +24,7 @@ const (
 )
 
 // PreviewLink resolves the URL in text. The result is cached, so importing it does not run yt-dlp again.
-func (s *Service) PreviewLink(ctx context.Context, text string) (source.Media, error) {
+func (s *Service) PreviewLink(ctx context.Context, userID uuid.UUID, text string) (source.Media, error) {
 	linkURL, err := source.FindURL(text)
 	if err != nil {
 		return source.Media{}, toAPIError(err)
@@ -39,34 +41,35 @@ func (s *Service) PreviewLink(ctx context.Context, text string) (source.Media, e
 	if err != nil {
 		return source.Media{}, toAPIError(err)
 	}
-	if err := s.cacheMedia(ctx, media, linkURL, media.URL); err != nil {
+	if err := s.cacheMedia(ctx, userID, media, linkURL, media.URL); err != nil {
 		s.Logger.WarnContext(ctx, "preview was not cached", "error", err)
 	}
 	return media, nil
 }
 
-func (s *Service) cacheMedia(ctx context.Context, media source.Media, linkURLs ...string) error {
+func (s *Service) cacheMedia(ctx context.Context, userID uuid.UUID, media source.Media, linkURLs ...string) error {
 	encoded, err := json.Marshal(media)
 	if err != nil {
 		return err
 	}
 	for _, linkURL := range slices.Compact(linkURLs) {
-		if err := s.Redis.Set(ctx, s.getCacheKey(linkURL), encoded, previewCacheTTL).Err(); err != nil {
+		if err := s.Redis.Set(ctx, s.getCacheKey(userID, linkURL), encoded, previewCacheTTL).Err(); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-// resolveMedia returns a recent preview of linkURL, or resolves it.
-func (s *Service) resolveMedia(ctx context.Context, linkURL string) (source.Media, error) {
+// resolveMedia returns the user's recent preview of linkURL, or resolves it.
+func (s *Service) resolveMedia(ctx context.Context, userID uuid.UUID, linkURL string) (source.Media, error) {
 	var media source.Media
-	if encoded, err := s.Redis.Get(ctx, s.getCacheKey(linkURL)).Bytes(); err == nil && json.Unmarshal(encoded, &media) == nil {
+	if encoded, err := s.Redis.Get(ctx, s.getCacheKey(userID, linkURL)).Bytes(); err == nil && json.Unmarshal(encoded, &media) == nil {
 		return media, nil
 	}
 	return s.Fetcher.Resolve(ctx, linkURL)
 }
 
-func (s *Service) getCacheKey(linkURL string) string {
-	return fmt.Sprintf("%s:link-preview:%x", s.RedisNamespace, sha256.Sum256([]byte(linkURL)))
+// getCacheKey includes the user, because a feed can give its own title and duration to any URL.
+func (s *Service) getCacheKey(userID uuid.UUID, linkURL string) string {
+	return fmt.Sprintf("%s:link-preview:%s:%x", s.RedisNamespace, userID, sha256.Sum256([]byte(linkURL)))
 }

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -37,7 +38,7 @@ func TestStartUpResumesItemOfKilledWorker(t *testing.T) {
 func TestItemThatKeepsKillingWorkersFails(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	itemID := f.createAbandonedItem(3)
+	itemID := f.createAbandonedItem(5)
 
 	f.server.StartWorker()
 
@@ -57,6 +58,34 @@ func TestAnotherWorkerFinishesInterruptedDownload(t *testing.T) {
 	f.server.StartWorker()
 
 	assert.Equal(t, api.ItemAudioStatusAvailable, f.waitForAudio(itemID).AudioStatus)
+}
+
+func TestGracefulShutdownUsesNoAttempt(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	interrupted := f.server.StartSecondInstance()
+	interrupted.StartWorker()
+	f.startPausedImport()
+
+	interrupted.Close()
+
+	var attemptCount int
+	require.NoError(t, f.server.DB.Raw("SELECT attempt_count FROM link_fetches").Scan(&attemptCount).Error)
+	assert.Zero(t, attemptCount)
+}
+
+func TestRepeatedRequeuingAddsOneTask(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.importLink(f.site.URL)
+
+	for range 3 {
+		require.NoError(t, f.server.Links.RequeueUnfinishedItems(t.Context()))
+	}
+
+	tasks, err := asynq.NewInspectorFromRedisClient(f.server.Redis).ListPendingTasks(f.server.Config.RedisNamespace)
+	require.NoError(t, err)
+	assert.Len(t, tasks, 2, "one task from the import and one from requeuing")
 }
 
 func TestDuplicateTaskDoesNotDownloadAgain(t *testing.T) {

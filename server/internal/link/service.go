@@ -151,7 +151,7 @@ func toAPIError(err error) error {
 	switch {
 	case errors.Is(err, source.ErrTooLong):
 		return apierror.New(api.ErrorCodeMediaTooLong, "%s", source.ErrTooLong)
-	case errors.Is(err, source.ErrToolMissing):
+	case errors.Is(err, source.ErrToolUnusable):
 		return apierror.New(api.ErrorCodeServiceUnavailable, "%s", err)
 	default:
 		return err

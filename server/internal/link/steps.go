@@ -26,7 +26,7 @@ func (s *Service) resolveItem(ctx context.Context, held lease, queued item.Item)
 	if err != nil {
 		return err
 	}
-	media, err := s.resolveMedia(ctx, queued.SourceURL)
+	media, err := s.resolveMedia(ctx, queued.UserID, queued.SourceURL)
 	if err != nil {
 		return err
 	}

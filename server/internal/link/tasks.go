@@ -22,8 +22,8 @@ const (
 
 	// maxAttemptCount bounds the runs of one step that end in a crash or in a fault of this server.
 	// A failure of the link itself is not retried.
-	maxAttemptCount   = 3
-	requeueInterval   = 10 * time.Minute
+	maxAttemptCount   = 5
+	requeueInterval   = 5 * time.Second
 	fileSweepInterval = 10 * time.Minute
 	cleanupTimeout    = 10 * time.Second
 )
@@ -39,15 +39,22 @@ func needsDownloading(linkItem item.Item) bool {
 	return linkItem.AudioStatus == api.ItemAudioStatusPending && linkItem.DurationSec > 0
 }
 
-// RequeueUnfinishedItems queues the due step of every item, in case Redis lost its task or its worker was killed.
+// RequeueUnfinishedItems queues the due step of every item that no run holds. It is the retry after a failed run,
+// a killed worker, and a task that Redis lost.
 func (s *Service) RequeueUnfinishedItems(ctx context.Context) error {
-	var linkItems []item.Item
-	err := s.DB.WithContext(ctx).Order("created_at").Find(&linkItems, "audio_status = ?", api.ItemAudioStatusPending).Error
+	var unfinished []struct {
+		item.Item
+		AttemptCount int
+	}
+	err := s.DB.WithContext(ctx).Raw(`SELECT items.*, attempt_count FROM items JOIN link_fetches ON item_id = id
+		WHERE audio_status = 'pending' AND ` + isLeaseFree + ` ORDER BY created_at`).Scan(&unfinished).Error
 	if err != nil {
 		return fmt.Errorf("list unfinished link items: %w", err)
 	}
-	for _, linkItem := range linkItems {
-		if err := s.enqueueDueStep(ctx, linkItem); err != nil {
+	for _, row := range unfinished {
+		// The ID allows one task for each attempt. That of a killed worker stays in Redis for a minute or two.
+		taskID := asynq.TaskID(fmt.Sprintf("%s:%d", row.ID, row.AttemptCount))
+		if err := s.enqueueDueStep(ctx, row.Item, taskID); err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
 			return err
 		}
 	}
@@ -78,10 +85,10 @@ func (s *Service) StartFileSweeper() (stop func()) {
 	return stop
 }
 
-// enqueueDueStep sets no TaskID, which would conflict with an archived task. The lease makes a duplicate harmless.
-func (s *Service) enqueueDueStep(ctx context.Context, linkItem item.Item) error {
+// enqueueDueStep can duplicate a task, which the lease makes harmless.
+func (s *Service) enqueueDueStep(ctx context.Context, linkItem item.Item, options ...asynq.Option) error {
 	payload := []byte(linkItem.ID.String())
-	options := []asynq.Option{asynq.MaxRetry(maxAttemptCount), asynq.Timeout(s.Fetcher.GetMaxRunTime())}
+	options = append(options, asynq.Timeout(s.Fetcher.GetMaxRunTime()))
 	switch {
 	case needsResolving(linkItem):
 		return s.Queue.Enqueue(ctx, asynq.NewTask(resolveTaskType, payload), options...)
@@ -101,10 +108,11 @@ func (s *Service) newTaskHandler(isDue func(item.Item) bool, run step) asynq.Han
 			return fmt.Errorf("parse item ID: %w: %w", err, asynq.SkipRetry)
 		}
 		err = s.runStepIfDue(ctx, itemID, isDue, run)
-		if errors.Is(err, errLeaseLost) || isItemMissing(err) {
+		if err == nil || errors.Is(err, errLeaseLost) || isItemMissing(err) {
 			return nil
 		}
-		return err
+		// RequeueUnfinishedItems retries the step. A task that asynq retried or archived would keep its ID taken.
+		return fmt.Errorf("%w: %w", err, asynq.RevokeTask)
 	}
 }
 
@@ -119,15 +127,16 @@ func (s *Service) runStepIfDue(ctx context.Context, itemID uuid.UUID, isDue func
 	}
 	defer s.cleanUpRun(ctx, held)
 
-	// Another run can have finished the step while this one waited for the lease.
+	// Another run can have finished the step since the first read.
 	linkItem, err := readItem(db, itemID)
 	if err != nil {
 		return err
 	}
-	if !isDue(linkItem) {
-		return held.finish(db)
+	if isDue(linkItem) {
+		err = s.runWithLease(ctx, held, linkItem, run)
+	} else {
+		err = held.finish(db)
 	}
-	err = s.runWithLease(ctx, held, linkItem, run)
 	if failure, ok := errors.AsType[*apierror.Error](toAPIError(err)); ok && !isItemMissing(err) {
 		return s.recordFailure(ctx, held, failure)
 	}
@@ -173,13 +182,17 @@ func (s *Service) recordFailure(ctx context.Context, held lease, failure *apierr
 	})
 }
 
-// cleanUpRun releases a lease that the run did not finish. If the item is gone, it deletes what the run uploaded,
+// cleanUpRun ends a lease that the run did not finish. If the item is gone, it deletes what the run uploaded,
 // which can be later than the deletion's own cleanup.
 func (s *Service) cleanUpRun(ctx context.Context, held lease) {
+	endLease := held.delayRetry
+	if errors.Is(ctx.Err(), context.Canceled) {
+		endLease = held.release
+	}
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), cleanupTimeout)
 	defer cancel()
 	db := s.DB.WithContext(ctx)
-	err := held.release(db)
+	err := endLease(db)
 	if errors.Is(err, errLeaseLost) {
 		if _, err = readItem(db, held.itemID); isItemMissing(err) {
 			err = s.Store.DeletePrefix(ctx, storage.GetItemPrefix(held.itemID))

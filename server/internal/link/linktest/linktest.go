@@ -91,6 +91,23 @@ func (s *Site) AddFile(path string, content []byte) string {
 	})
 }
 
+// AddPausedFile serves the first half of content at path, and the rest only after resume.
+// A connection stays open until resume or until the client leaves.
+func (s *Site) AddPausedFile(path string, content []byte) (started <-chan struct{}, resume func()) {
+	startedChannel, resumed := make(chan struct{}), make(chan struct{})
+	signalStart := sync.OnceFunc(func() { close(startedChannel) })
+	s.Handle(path, func(writer http.ResponseWriter, request *http.Request) {
+		_, _ = writer.Write(content[:len(content)/2])
+		signalStart()
+		select {
+		case <-resumed:
+			_, _ = writer.Write(content[len(content)/2:])
+		case <-request.Context().Done():
+		}
+	})
+	return startedChannel, func() { close(resumed) }
+}
+
 // AddPage serves an HTML page and returns its URL.
 func (s *Site) AddPage(path, title, body string) string {
 	return s.AddFile(path, fmt.Appendf(nil, "<!doctype html><html><title>%s</title><body>%s</body></html>", title, body))
@@ -159,4 +176,12 @@ func BuildSubtitles(text string, endSec int) string {
 		fmt.Fprintf(&subtitles, "\n%s --> %s\n%d. %s\n", formatTime(startSec), formatTime(startSec+2), startSec/2+1, text)
 	}
 	return subtitles.String()
+}
+
+// StubYtdlpVersion puts a yt-dlp first on PATH that only prints version.
+func StubYtdlpVersion(t testing.TB, version string) {
+	t.Helper()
+	directory := t.TempDir()
+	require.NoError(t, os.WriteFile(filepath.Join(directory, "yt-dlp"), []byte("#!/bin/sh\necho "+version+"\n"), 0o700))
+	t.Setenv("PATH", directory+string(os.PathListSeparator)+os.Getenv("PATH"))
 }

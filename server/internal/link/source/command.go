@@ -31,20 +31,6 @@ type output struct {
 	hasFailed bool
 }
 
-// CheckTools returns ErrToolMissing, naming the programs, unless all are on PATH.
-func CheckTools() error {
-	var missingNames []string
-	for _, name := range []string{"yt-dlp", "ffmpeg", "ffprobe"} {
-		if _, err := exec.LookPath(name); err != nil {
-			missingNames = append(missingNames, name)
-		}
-	}
-	if len(missingNames) > 0 {
-		return fmt.Errorf("%w: %s", ErrToolMissing, strings.Join(missingNames, ", "))
-	}
-	return nil
-}
-
 // run returns an error only if the subprocess could not start or was stopped. A non-zero exit sets hasFailed.
 // The subprocess inherits only PATH: the server's environment holds secrets, and its no_proxy would bypass the guard.
 func (c command) run(ctx context.Context) (output, error) {

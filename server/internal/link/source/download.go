@@ -50,7 +50,7 @@ func (f *Fetcher) FetchSubtitles(ctx context.Context, media Media, spokenLanguag
 // DownloadAudio calls consume with the audio of linkURL, as AAC in MP4 with its index first, and its measured
 // duration. The file is deleted when consume returns.
 func (f *Fetcher) DownloadAudio(ctx context.Context, linkURL string, consume func(audio io.ReadSeeker, durationSec int) error) error {
-	return f.runInTempDirectory(func(directory string) error {
+	return f.runInTempDirectory(ctx, func(directory string) error {
 		mediaURL, _ := detachTitle(linkURL)
 		download, properties, err := f.openDownload(ctx, directory, mediaURL)
 		if err != nil {

@@ -29,8 +29,8 @@ const (
 var (
 	// ErrTooLong is returned for media longer than MaxDurationSec.
 	ErrTooLong = fmt.Errorf("media is longer than %d seconds", MaxDurationSec)
-	// ErrToolMissing is returned when yt-dlp, ffmpeg or ffprobe is not on PATH.
-	ErrToolMissing = errors.New("link import needs a program that is not on PATH")
+	// ErrToolUnusable is returned when yt-dlp, ffmpeg or ffprobe is not on PATH, or yt-dlp is too old.
+	ErrToolUnusable = errors.New("link import is disabled")
 )
 
 // UnavailableError is a failure of the link itself, as opposed to one of this server.

@@ -223,7 +223,7 @@ func TestInheritedNoProxyDoesNotBypassGuard(t *testing.T) {
 	t.Setenv("no_proxy", "*")
 	blocked := linktest.StartSite(t)
 
-	_, err := NewFetcher(Options{TempDirectory: t.TempDir()}).Resolve(t.Context(), blocked.URL)
+	_, err := NewFetcher(Options{TempDirectory: t.TempDir(), MinYtdlpVersion: AnyYtdlpVersion}).Resolve(t.Context(), blocked.URL)
 
 	assertReason(t, ReasonBlockedAddress, err)
 	assert.Zero(t, blocked.GetConnectionCount())

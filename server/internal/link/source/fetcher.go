@@ -12,6 +12,7 @@ import (
 	"net/http"
 	"os"
 	"path/filepath"
+	"sync/atomic"
 	"time"
 
 	"dogear/server/internal/netguard"
@@ -52,21 +53,26 @@ type Options struct {
 	Limits Limits
 	// TempDirectory defaults to os.TempDir().
 	TempDirectory string
+	// MinYtdlpVersion defaults to the oldest release that cannot bypass Policy.
+	MinYtdlpVersion string
 }
 
 // Fetcher reads links. It is safe for concurrent use.
 type Fetcher struct {
-	policy        netguard.Policy
-	limits        Limits
-	tempDirectory string
+	policy                 netguard.Policy
+	limits                 Limits
+	tempDirectory          string
+	minYtdlpVersion        string
+	isYtdlpVersionAccepted atomic.Bool
 }
 
 // NewFetcher returns a Fetcher.
 func NewFetcher(options Options) *Fetcher {
 	return &Fetcher{
-		policy:        options.Policy,
-		limits:        cmp.Or(options.Limits, DefaultLimits),
-		tempDirectory: cmp.Or(options.TempDirectory, os.TempDir()),
+		policy:          options.Policy,
+		limits:          cmp.Or(options.Limits, DefaultLimits),
+		tempDirectory:   cmp.Or(options.TempDirectory, os.TempDir()),
+		minYtdlpVersion: cmp.Or(options.MinYtdlpVersion, minSafeYtdlpVersion),
 	}
 }
 
@@ -87,8 +93,8 @@ func (f *Fetcher) RemoveAbandonedFiles(now time.Time) error {
 	return err
 }
 
-func (f *Fetcher) runInTempDirectory(operation func(directory string) error) error {
-	if err := CheckTools(); err != nil {
+func (f *Fetcher) runInTempDirectory(ctx context.Context, operation func(directory string) error) error {
+	if err := f.CheckTools(ctx); err != nil {
 		return err
 	}
 	directory, err := os.MkdirTemp(f.tempDirectory, tempDirectoryPattern)

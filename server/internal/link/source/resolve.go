@@ -36,7 +36,7 @@ type Media struct {
 func (f *Fetcher) Resolve(ctx context.Context, linkURL string) (media Media, err error) {
 	ctx, cancel := context.WithTimeoutCause(ctx, f.limits.ResolveTimeout, netguard.ErrTimeout)
 	defer cancel()
-	err = f.runInTempDirectory(func(directory string) error {
+	err = f.runInTempDirectory(ctx, func(directory string) error {
 		media, err = f.resolveInDirectory(ctx, directory, linkURL)
 		return err
 	})
@@ -103,10 +103,10 @@ func (f *Fetcher) measureAudio(ctx context.Context, directory, mediaURL string, 
 	case entry.isSingleFile():
 		audio, err := f.probeRemoteAudio(ctx, directory, entry)
 		// A file that cannot be read in place, such as an MP4 on a server without Range, can still be readable on disk.
-		var unavailable *UnavailableError
-		isUnreadable := errors.As(err, &unavailable) && unavailable.Reason == ReasonNoMedia
-		isDoubtful := audio.duration == 0 || audio.isDurationEstimated && audio.duration > MaxDurationSec
-		if !isUnreadable && (err != nil || !isDoubtful) {
+		unavailable, isUnavailable := errors.AsType[*UnavailableError](err)
+		isUnreadable := isUnavailable && unavailable.Reason == ReasonNoMedia
+		isDoubtful := err == nil && (audio.duration == 0 || audio.isDurationEstimated && audio.duration > MaxDurationSec)
+		if !isUnreadable && !isDoubtful {
 			return audio, err
 		}
 	}

@@ -21,12 +21,17 @@ var (
 	// fullWidthPunctuation ends a URL in Chinese and Japanese text, which has no space after it.
 	fullWidthPunctuation = regexp.MustCompile(`[，。、！？；「」【】]`)
 	webURLPattern        = regexp.MustCompile(`(?i)^https?://`)
-	schemePattern        = regexp.MustCompile(`(?i)^[a-z][a-z0-9+-]*:\D`)
+	// episodeURLPattern matches a result of attachTitle. A feed can name a URL with spaces or unbalanced brackets.
+	episodeURLPattern = regexp.MustCompile(`^https?://.*` + titleFragment + `\S*$`)
+	schemePattern     = regexp.MustCompile(`(?i)^[a-z][a-z0-9+-]*:\D`)
 )
 
 // FindURL returns the http(s) URL in pasted or shared text. A URL without a scheme gets https.
 func FindURL(text string) (string, error) {
 	text = strings.TrimSpace(text)
+	if episodeURLPattern.MatchString(text) {
+		return normalizeURL(text)
+	}
 	candidates := xurls.Relaxed().FindAllString(fullWidthPunctuation.ReplaceAllString(text, " "), -1)
 	for _, candidate := range candidates {
 		if webURLPattern.MatchString(candidate) {
@@ -61,8 +66,7 @@ func isWebURL(rawURL string) bool {
 
 // attachTitle returns a URL that still resolves to title after the feed has changed.
 func attachTitle(mediaURL, title string) string {
-	// The trailing slash keeps FindURL from taking a final full stop for punctuation.
-	titledURL := strings.SplitN(mediaURL, "#", 2)[0] + titleFragment + url.QueryEscape(title) + "/"
+	titledURL := strings.SplitN(mediaURL, "#", 2)[0] + titleFragment + url.QueryEscape(title)
 	if len(titledURL) > maxURLLength {
 		return mediaURL
 	}
@@ -72,6 +76,6 @@ func attachTitle(mediaURL, title string) string {
 // detachTitle reverses attachTitle. title is empty for any other URL.
 func detachTitle(titledURL string) (mediaURL, title string) {
 	mediaURL, escapedTitle, _ := strings.Cut(titledURL, titleFragment)
-	title, _ = url.QueryUnescape(strings.TrimSuffix(escapedTitle, "/"))
+	title, _ = url.QueryUnescape(escapedTitle)
 	return mediaURL, title
 }

@@ -57,3 +57,14 @@ func TestAnyTitleSurvivesInEpisodeURL(t *testing.T) {
 		assert.Equal(t, title, detachedTitle)
 	})
 }
+
+func TestEpisodeURLIsTakenWhole(t *testing.T) {
+	for _, query := range []string{"name=part one", "range=[1", "note=(a", "key=a|b"} {
+		episodeURL := attachTitle("https://example.org/1.mp3?"+query, "Episode")
+
+		found, err := FindURL(episodeURL)
+
+		require.NoError(t, err)
+		assert.Equal(t, episodeURL, found)
+	}
+}
