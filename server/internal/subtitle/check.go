@@ -50,6 +50,9 @@ func BuildTranscript(content []byte, spokenLanguage string, durationSec int) (tr
 	if err != nil {
 		return transcript.Transcript{}, err
 	}
+	if transcript.CountCharacters(segments) > transcript.GetCharacterLimit(durationSec) {
+		return transcript.Transcript{}, ErrTooLarge
+	}
 	code, err := confirmLanguage(segments, spokenLanguage)
 	if err != nil {
 		return transcript.Transcript{}, err

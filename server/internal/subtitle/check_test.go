@@ -54,12 +54,13 @@ func TestUnusableSubtitlesAreRejected(t *testing.T) {
 		content  string
 		expected error
 	}{
-		"end at 20%":         {linktest.BuildSubtitles(linktest.EnglishText, 20), ErrCoverage},
-		"gap in the middle":  {"WEBVTT\n\n00:00.000 --> 00:20.000\nHello\n\n01:20.000 --> 01:40.000\nGoodbye\n", ErrCoverage},
-		"only a few signs":   {"WEBVTT\n\n00:25.000 --> 00:26.000\nParis\n\n00:50.000 --> 00:51.000\nExit\n\n01:15.000 --> 01:16.000\nLater\n", ErrCoverage},
-		"of a longer cut":    {linktest.BuildSubtitles(linktest.EnglishText, 200), ErrCoverage},
-		"another language":   {linktest.BuildSubtitles(linktest.GermanText, 100), ErrLanguage},
-		"one very large cue": {"WEBVTT\n\n00:00.000 --> 01:40.000\n" + strings.Repeat("word ", maxSegmentLength), ErrTooLarge},
+		"end at 20%":            {linktest.BuildSubtitles(linktest.EnglishText, 20), ErrCoverage},
+		"gap in the middle":     {"WEBVTT\n\n00:00.000 --> 00:20.000\nHello\n\n01:20.000 --> 01:40.000\nGoodbye\n", ErrCoverage},
+		"only a few signs":      {"WEBVTT\n\n00:25.000 --> 00:26.000\nParis\n\n00:50.000 --> 00:51.000\nExit\n\n01:15.000 --> 01:16.000\nLater\n", ErrCoverage},
+		"of a longer cut":       {linktest.BuildSubtitles(linktest.EnglishText, 200), ErrCoverage},
+		"another language":      {linktest.BuildSubtitles(linktest.GermanText, 100), ErrLanguage},
+		"more text than speech": {linktest.BuildSubtitles(strings.Repeat(linktest.EnglishText, 10), 100), ErrTooLarge},
+		"one very large cue":    {"WEBVTT\n\n00:00.000 --> 01:40.000\n" + strings.Repeat("word ", maxSegmentLength), ErrTooLarge},
 	} {
 		_, err := BuildTranscript([]byte(testCase.content), "en", 100)
 
