@@ -65,13 +65,13 @@ test('fetching', async ({ page, t }) => {
 
 test('summarizing', async ({ page, t }) => {
   await holdGeneration(page, 'summary');
-  await importFile(page, t, {});
+  await importFile(page, t, {}, SHORT_SAMPLE);
   await expect(page.getByText(t('item:summary.writing'))).toBeVisible();
   await captureScreen(page, 'item-summarizing');
 });
 
 test('failed while offline', async ({ page, t }) => {
-  await importFile(page, t, { transcriberHoldAtSec: 60 });
+  await importFile(page, t, { transcriberHoldAtSec: 60 }, SHORT_SAMPLE);
   await expect(page.getByRole('searchbox', { name: t('item:transcript.search') })).toBeVisible();
   await setPreviewOptions(page, { isOnline: false, transcriberHoldAtSec: undefined });
   await expect(page.getByText(t('item:failure.connectForSummary'))).toBeVisible();

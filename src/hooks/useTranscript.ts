@@ -26,13 +26,14 @@ export function useEditSegment(itemId: string, segmentId: number): UseMutationRe
   return useMutation({ mutationFn: (text) => editSegment(itemId, segmentId, text) });
 }
 
-/** Returns null for a blank query. */
-export function useTranscriptSearch(segments: Segment[], query: string): SearchResult | null {
+/** Returns null for a blank query. `isExpected` builds the index ahead of the first keystroke. */
+export function useTranscriptSearch(segments: Segment[], query: string, isExpected: boolean): SearchResult | null {
   const isSearching = query.trim() !== '';
-  // The index is built at the first keystroke, so that opening a transcript does not pay for it.
+  // Opening a transcript does not pay for the index.
+  const needsIndex = isSearching || isExpected;
   const index = useMemo(
-    () => (isSearching ? buildSearchIndex(segments.map(({ text }) => text)) : null),
-    [segments, isSearching],
+    () => (needsIndex ? buildSearchIndex(segments.map(({ text }) => text)) : null),
+    [segments, needsIndex],
   );
-  return useMemo(() => index && searchTranscript(index, query), [index, query]);
+  return useMemo(() => (index && isSearching ? searchTranscript(index, query) : null), [index, isSearching, query]);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -17,8 +17,8 @@ interface SegmentRowProps {
   segment: Segment;
   isActive: boolean;
   highlights: Highlight[];
-  /** The current match of the search. */
-  matchIndex: number | null;
+  /** The index in `highlights` of the search's current match, or -1. */
+  currentHighlightIndex: number;
   /** The character count of the transcript's longest timestamp. */
   timeLength: number;
   direction: DirectionStyles;
@@ -26,11 +26,12 @@ interface SegmentRowProps {
   onEdit?(segment: Segment): void;
 }
 
-export function SegmentRow({
+/** Memoized, so that a keystroke or a step of playback renders only the rows that change. */
+export const SegmentRow = memo(function SegmentRow({
   segment,
   isActive,
   highlights,
-  matchIndex,
+  currentHighlightIndex,
   timeLength,
   direction,
   onPress,
@@ -62,7 +63,7 @@ export function SegmentRow({
           variant="reading"
           text={segment.text}
           ranges={highlights}
-          currentRangeIndex={highlights.findIndex((highlight) => highlight.matchIndex === matchIndex)}
+          currentRangeIndex={currentHighlightIndex}
           style={direction.text}
         />
         {segment.originalText !== null && (
@@ -73,7 +74,7 @@ export function SegmentRow({
       </View>
     </PressableView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET_SIZE, gap: SPACING.md, padding: 10, borderRadius: 11 },

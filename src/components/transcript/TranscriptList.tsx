@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -11,13 +11,20 @@ import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { useItemScreen, usePlaybackState } from '@/hooks/useItemScreen';
 import { isRightToLeftLang, isRightToLeftText } from '@/lib/textDirection';
 import { formatTimestamp } from '@/lib/time';
-import { getMatchSegmentIndex, listHighlights, type SearchResult } from '@/services/notes/transcriptSearch';
+import {
+  getMatchSegmentIndex,
+  listHighlights,
+  type Highlight,
+  type SearchResult,
+} from '@/services/notes/transcriptSearch';
 import { SPACING, useColors } from '@/theme';
 import type { Segment } from '@/types/item';
 
 import { SegmentRow } from './SegmentRow';
 import { SegmentSkeleton } from './SegmentSkeleton';
 import { useScrollToTarget } from './useScrollToTarget';
+
+const NO_HIGHLIGHTS: Highlight[] = [];
 
 interface TranscriptListProps {
   segments: Segment[];
@@ -56,24 +63,30 @@ export function TranscriptList({
     item.sourceLang === null ? isRightToLeftText(segments[0]?.text ?? '') : isRightToLeftLang(item.sourceLang),
   );
 
-  function seekToSegment({ startMs }: Segment): void {
-    Keyboard.dismiss();
-    playback.seekTo(startMs);
-    if (!isOnMatch) resumeFollowing();
-  }
-
-  const renderSegment = ({ item: segment, index }: ListRenderItemInfo<Segment>): ReactElement => (
-    <SegmentRow
-      segment={segment}
-      isActive={index === activeIndex}
-      highlights={search ? listHighlights(search, index) : []}
-      matchIndex={matchIndex}
-      timeLength={formatTimestamp(item.durationSec * 1000).length}
-      direction={direction}
-      onPress={seekToSegment}
-      onEdit={onEditSegment}
-    />
+  const seekToSegment = useCallback(
+    ({ startMs }: Segment) => {
+      Keyboard.dismiss();
+      playback.seekTo(startMs);
+      if (!isOnMatch) resumeFollowing();
+    },
+    [playback, isOnMatch, resumeFollowing],
   );
+
+  function renderSegment({ item: segment, index }: ListRenderItemInfo<Segment>): ReactElement {
+    const highlights = search ? listHighlights(search, index) : [];
+    return (
+      <SegmentRow
+        segment={segment}
+        isActive={index === activeIndex}
+        highlights={highlights.length > 0 ? highlights : NO_HIGHLIGHTS}
+        currentHighlightIndex={highlights.findIndex((highlight) => highlight.matchIndex === matchIndex)}
+        timeLength={formatTimestamp(item.durationSec * 1000).length}
+        direction={direction}
+        onPress={seekToSegment}
+        onEdit={onEditSegment}
+      />
+    );
+  }
 
   return (
     <Card style={styles.card}>

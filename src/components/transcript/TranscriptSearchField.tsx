@@ -14,6 +14,7 @@ interface TranscriptSearchFieldProps {
   query: string;
   matchIndex: number | null;
   matchCount: number;
+  onFocus(): void;
   onChangeQuery(query: string): void;
   onStep(step: 1 | -1): void;
 }
@@ -22,6 +23,7 @@ export function TranscriptSearchField({
   query,
   matchIndex,
   matchCount,
+  onFocus,
   onChangeQuery,
   onStep,
 }: TranscriptSearchFieldProps): ReactElement {
@@ -46,7 +48,7 @@ export function TranscriptSearchField({
 
   return (
     <>
-      <SearchField label={t('transcript.search')} value={query} onChangeText={onChangeQuery}>
+      <SearchField label={t('transcript.search')} value={query} onFocus={onFocus} onChangeText={onChangeQuery}>
         {isSingleRow && matchControls}
       </SearchField>
       {!isSingleRow && matchControls && <View style={styles.secondRow}>{matchControls}</View>}

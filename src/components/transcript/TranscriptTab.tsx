@@ -56,7 +56,8 @@ function TranscriptContent({ segments }: { segments: Segment[] }): ReactElement 
   const activeIndex = usePlaybackState(({ positionMs }) =>
     Math.max(0, findFloorIndex(startTimesMs, positionMs + SEEK_TOLERANCE_MS)),
   );
-  const search = useTranscriptSearch(segments, query);
+  const [wasSearchFocused, setWasSearchFocused] = useState(false);
+  const search = useTranscriptSearch(segments, query, wasSearchFocused);
   // A search starts at the segment that was playing when it was typed, and moves from there by `stepCount` matches.
   const [cursor, setCursor] = useState({ segmentIndex: activeIndex, stepCount: 0 });
   const [editedSegment, setEditedSegment] = useState<Segment | null>(null);
@@ -83,6 +84,7 @@ function TranscriptContent({ segments }: { segments: Segment[] }): ReactElement 
             query={query}
             matchIndex={matchIndex}
             matchCount={matchCount}
+            onFocus={() => setWasSearchFocused(true)}
             onChangeQuery={changeQuery}
             onStep={(step) => setCursor({ ...cursor, stepCount: cursor.stepCount + step })}
           />

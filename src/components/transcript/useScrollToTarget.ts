@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -27,6 +27,7 @@ export function useScrollToTarget(targetIndex: number, resetKey: string, onUserS
   const [suspendedKey, setSuspendedKey] = useState<string | null>(null);
   if (suspendedKey !== null && suspendedKey !== resetKey) setSuspendedKey(null);
   const isFollowing = suspendedKey === null;
+  const resumeFollowing = useCallback(() => setSuspendedKey(null), []);
 
   useEffect(() => {
     const list = listRef.current;
@@ -51,7 +52,7 @@ export function useScrollToTarget(targetIndex: number, resetKey: string, onUserS
   return {
     listRef,
     isFollowing,
-    resumeFollowing: () => setSuspendedKey(null),
+    resumeFollowing,
     listProps: {
       onLoad: () => setIsLoaded(true),
       onScrollBeginDrag: () => setSuspendedKey(resetKey),
