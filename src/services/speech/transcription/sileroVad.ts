@@ -4,7 +4,8 @@ const SAMPLES_PER_CENTISECOND = SAMPLE_RATE / 100;
 
 /** Options of whisper.cpp's Silero detector. Padding and the cutting of long speech are left to `planBlock`. */
 export const SILERO_OPTIONS = {
-  threshold: 0.5,
+  // Below the default of 0.5, which loses quiet speech.
+  threshold: 0.35,
   minSpeechDurationMs: 100,
   minSilenceDurationMs: 100,
   maxSpeechDurationS: 60,
