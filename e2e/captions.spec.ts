@@ -102,6 +102,18 @@ test('iOS captions the microphone, and the captions can be copied', async ({ pag
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(FIRST_SENTENCE);
 });
 
+test('the tab keeps the newest line in view', async ({ page, t }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchCaptionsTab(page, t, { platform: 'ios' });
+  await startCaptions(page, t);
+  await page.clock.resume();
+
+  await advanceClock(page, 48);
+
+  await expect(page.getByRole('log')).toContainText('the supply curve slopes upward');
+  await expect(page.getByRole('log').getByText(/\w/).last()).toBeInViewport();
+});
+
 test('Pro runs past the end of the trial', async ({ page, t }) => {
   await launchCaptionsTab(page, t, { platform: 'ios' });
   await setUsage(page, { captionTrialSecondsUsed: 300 });

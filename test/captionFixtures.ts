@@ -15,7 +15,7 @@ export const OVERLAY_TEXTS: OverlayTexts = {
   notices: t('bubble.notices', { returnObjects: true }),
 };
 
-export interface CaptionTest extends TestServices {
+interface CaptionTest extends TestServices {
   start(source?: CaptionSource): Promise<void>;
   /** Delivers the audio a second at a time, and lets the service finish what it can after each. */
   playSpeech(text: string, durationSec: number): Promise<void>;

@@ -3,6 +3,7 @@
   inset: 0;
   z-index: 10000;
   overflow: hidden;
+  padding-top: env(safe-area-inset-top);
   background: #2b3038;
   color: #fff;
   font:
@@ -29,13 +30,13 @@
   background: #000;
 }
 .video-app h1 {
-  margin: 16px 20px 4px;
+  margin: 0 20px 4px;
   font:
     19px/26px NotoSans_600SemiBold,
     sans-serif;
 }
 .video-app > p {
-  margin: 0 20px;
+  margin: 0 20px 20px;
   color: #c5cad3;
 }
 

@@ -8,7 +8,7 @@ import { CAPTION_SAMPLE } from './captionAudio';
 
 import './captionOverlay.css';
 
-const INITIAL_TOP = 200;
+const INITIAL_TOP_FRACTION = 0.45;
 const DRAG_THRESHOLD = 4;
 
 export interface VideoAppState {
@@ -35,9 +35,9 @@ function VideoApp({ store, apiUrl, onReturn, onCloseBubble }: VideoAppProps): Re
   return (
     <section className="video-app" aria-label="Another app">
       <button onClick={onReturn}>‹ Back to Dogear</button>
-      <video src={`${samplePath}.mp4`} poster={`${samplePath}.jpg`} autoPlay loop playsInline />
       <h1>{CAPTION_SAMPLE.title}</h1>
       <p>This page stands for another app on the phone. Drag the bubble to move it.</p>
+      <video src={`${samplePath}.mp4`} poster={`${samplePath}.jpg`} autoPlay loop playsInline />
       {bubble && (
         <Bubble content={bubble} onTap={bubble.opensAppOnTap ? onReturn : undefined} onClose={onCloseBubble} />
       )}
@@ -54,7 +54,7 @@ function Bubble({
   onTap?(): void;
   onClose(): void;
 }): ReactElement {
-  const [top, setTop] = useState(INITIAL_TOP);
+  const [top, setTop] = useState(() => document.body.clientHeight * INITIAL_TOP_FRACTION);
   const dragStart = useRef({ pointerY: 0, top: 0 });
   const bubbleRef = useRef<HTMLElement>(null);
 

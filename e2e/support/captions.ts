@@ -5,7 +5,7 @@ import { getButton } from './account';
 import type { Translate } from './fixtures';
 import { launchAsGuest, openTab } from './preview';
 
-export const GRANTED_PERMISSIONS = { microphonePermission: 'granted', overlayPermission: 'granted' };
+const GRANTED_PERMISSIONS = { microphonePermission: 'granted', overlayPermission: 'granted' };
 
 export function getBubble(page: Page): Locator {
   return page.getByRole('complementary', { name: 'Caption bubble' });

@@ -9,6 +9,8 @@ import { ARTWORK_COLORS, MEDIA_COLORS, RADIUS, SPACING } from '@/theme';
 import { CaptionText } from './CaptionText';
 
 const { brand, coral, mint, paper, teal, tealDark, tealLight, violet, violetLight, yellow } = ARTWORK_COLORS;
+const SCENE_WIDTH = 350;
+const SCENE_HEIGHT = 300;
 const CHART_BAR_HEIGHTS = [24, 38, 31, 52, 68];
 const WAVE_BAR_HEIGHTS = [10, 26, 48, 30, 66, 40, 54, 22, 12];
 
@@ -22,15 +24,12 @@ export function CaptionExample({ source }: { source: CaptionSource }): ReactElem
       aria-label={t('example.label')}
       style={[styles.scene, { backgroundColor: source === 'apps' ? teal : violet }]}
     >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox="0 0 350 230"
-        preserveAspectRatio="xMidYMid slice"
-        style={StyleSheet.absoluteFill}
-      >
-        {source === 'apps' ? <PresentationScene /> : <ConversationScene />}
-      </Svg>
+      <View style={styles.artwork}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}>
+          {source === 'apps' ? <PresentationScene /> : <ConversationScene />}
+        </Svg>
+      </View>
+      <View style={styles.spacer} />
       <View style={styles.bubble}>
         {source === 'apps' && <View style={styles.handle} />}
         <CaptionText original={t(`example.${source}.original`)} translation={t(`example.${source}.translation`)} />
@@ -42,7 +41,7 @@ export function CaptionExample({ source }: { source: CaptionSource }): ReactElem
 function Speaker({ shirtColor }: { shirtColor: string }): ReactElement {
   return (
     <G>
-      <Path d="M22 240v-72c0-30 26-46 60-46s60 16 60 46v72z" fill={shirtColor} />
+      <Path d="M22 300V168c0-30 26-46 60-46s60 16 60 46v132z" fill={shirtColor} />
       <Circle cx={82} cy={42} r={13} fill={tealDark} />
       <Circle cx={82} cy={76} r={31} fill={tealDark} />
       <Path d="M72 104h20v20c-4 9-16 9-20 0z" fill={coral} />
@@ -93,7 +92,10 @@ function ConversationScene(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scene: { minHeight: 230, justifyContent: 'flex-end', borderRadius: RADIUS.card, overflow: 'hidden' },
+  scene: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  artwork: { position: 'absolute', width: '100%', aspectRatio: SCENE_WIDTH / SCENE_HEIGHT },
+  /** Keeps the bubble below the speaker's face at any width and text size. */
+  spacer: { width: '100%', aspectRatio: SCENE_WIDTH / 132 },
   bubble: {
     margin: SPACING.md,
     paddingHorizontal: SPACING.lg,

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -9,7 +9,7 @@ import { useCaptionState, useCopyCaptions } from '@/hooks/useCaptions';
 import { useServices } from '@/hooks/useServices';
 import { formatTimestamp } from '@/lib/time';
 import type { CaptionLine } from '@/services/captions/captionState';
-import { ARTWORK_COLORS, MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from '@/theme';
+import { ARTWORK_COLORS, DARK_COLORS, MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from '@/theme';
 
 import { CaptionText } from './CaptionText';
 
@@ -53,6 +53,13 @@ function RunStatus({ isRunning }: { isRunning: boolean }): ReactElement {
 function LineList({ lines, isRunning }: { lines: CaptionLine[]; isRunning: boolean }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isFollowingRef = useRef(true);
+  const offsetRef = useRef(0);
+  // A new line also moves the end away, so only scrolling up stops the following.
+  const updateFollowing = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void => {
+    const isNearEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < FOLLOW_DISTANCE;
+    if (isNearEnd || contentOffset.y < offsetRef.current) isFollowingRef.current = isNearEnd;
+    offsetRef.current = contentOffset.y;
+  };
   const followEnd = (): void => {
     if (isFollowingRef.current) scrollViewRef.current?.scrollToEnd({ animated: false });
   };
@@ -63,9 +70,7 @@ function LineList({ lines, isRunning }: { lines: CaptionLine[]; isRunning: boole
         role="log"
         nestedScrollEnabled
         scrollEventThrottle={100}
-        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-          isFollowingRef.current = contentSize.height - contentOffset.y - layoutMeasurement.height < FOLLOW_DISTANCE;
-        }}
+        onScroll={({ nativeEvent }) => updateFollowing(nativeEvent)}
         onContentSizeChange={followEnd}
         onLayout={followEnd}
         style={StyleSheet.absoluteFill}
@@ -114,18 +119,20 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: DARK_COLORS.outlineVariant,
   },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
   status: { flex: 1, marginLeft: SPACING.sm },
   listArea: { flexGrow: 1, minHeight: 170 },
-  lines: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.lg, padding: SPACING.lg, paddingTop: 0 },
+  lines: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.lg, padding: SPACING.lg },
   hint: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xxxl,
-    paddingBottom: TOUCH_TARGET_SIZE,
+    paddingVertical: SPACING.xl,
   },
   primaryText: { color: MEDIA_COLORS.foreground },
   secondaryText: { color: MEDIA_COLORS.foregroundVariant },

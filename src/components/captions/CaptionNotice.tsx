@@ -25,8 +25,10 @@ const NOTICE_STYLES = {
   translation_unavailable: { tone: 'warning', icon: 'language-outline' },
 } satisfies Record<string, { tone: Tone; icon: IconName }>;
 
+type NoticeKind = keyof typeof NOTICE_STYLES;
+
 /** Returns the one notice that matters most now. */
-function useNoticeKind(): keyof typeof NOTICE_STYLES | null {
+export function useNoticeKind(): NoticeKind | null {
   const { adapters } = useServices();
   const isOnline = useIsOnline();
   const isTrialOver = useCaptionTrial((trial) => trial.secondsLeft === 0);
@@ -41,11 +43,9 @@ function useNoticeKind(): keyof typeof NOTICE_STYLES | null {
   });
 }
 
-export function CaptionNotice({ onUseMicrophone }: { onUseMicrophone(): void }): ReactElement | null {
+export function CaptionNotice({ kind, onUseMicrophone }: { kind: NoticeKind; onUseMicrophone(): void }): ReactElement {
   const { t } = useTranslation(['captions', 'common']);
   const openPermissionSettings = useOpenPermissionSettings();
-  const kind = useNoticeKind();
-  if (kind === null) return null;
   return (
     <NoticeCard {...NOTICE_STYLES[kind]} title={t(`notices.${kind}.title`)} message={t(`notices.${kind}.message`)}>
       {(kind === 'microphone_denied' || kind === 'overlay_denied') && (

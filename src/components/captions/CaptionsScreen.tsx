@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
@@ -15,12 +15,14 @@ import { SCREEN_MARGIN, SPACING } from '@/theme';
 import { CaptionButton } from './CaptionButton';
 import { CaptionExample } from './CaptionExample';
 import { CaptionFeed } from './CaptionFeed';
-import { CaptionNotice } from './CaptionNotice';
+import { CaptionNotice, useNoticeKind } from './CaptionNotice';
 import { CaptionOptionsCard } from './CaptionOptionsCard';
 import { PermissionSheet } from './PermissionSheet';
 import { PrivacyNote } from './PrivacyNote';
 
 const SOURCES = ['apps', 'microphone'] as const;
+/** On a shorter screen the example would push the language and the trial time out of sight. */
+const MIN_HEIGHT_FOR_EXAMPLE = 640;
 
 export function CaptionsScreen(): ReactElement {
   const { t } = useTranslation(['captions', 'common']);
@@ -29,6 +31,9 @@ export function CaptionsScreen(): ReactElement {
   const [source, setSource] = useState<CaptionSource>(hasOverlay ? 'apps' : 'microphone');
   const isRunning = useCaptionState((state) => state.status === 'running');
   const hasFeed = useCaptionState((state) => state.status === 'running' || state.lines.length > 0);
+  const noticeKind = useNoticeKind();
+  const isIntroduction = !hasFeed && noticeKind === null;
+  const hasRoomForExample = useWindowDimensions().height >= MIN_HEIGHT_FOR_EXAMPLE;
   const startCaptions = useStartCaptions();
   const { requestStart, missingPermissions, closeExplainer } = useCaptionStartRequest();
   useRefreshUsageOnFocus();
@@ -53,11 +58,11 @@ export function CaptionsScreen(): ReactElement {
   return (
     <Screen edges={['top']}>
       <TabHeader title={t('common:tabs.captions')} />
-      {/* The key returns the content to its top, where the feed and the notice are, when a run starts or ends. */}
-      <ScrollView key={String(isRunning)} contentContainerStyle={styles.content}>
-        {!hasFeed && <AppText color="onSurfaceVariant">{t(`subtitle.${source}`)}</AppText>}
-        <CaptionNotice onUseMicrophone={switchToMicrophone} />
-        {hasFeed ? <CaptionFeed /> : <CaptionExample source={source} />}
+      {/* The key returns the content to its top, where the feed and the notice are, when either appears. */}
+      <ScrollView key={isRunning ? 'running' : noticeKind} contentContainerStyle={styles.content}>
+        {isIntroduction && <AppText color="onSurfaceVariant">{t(`subtitle.${source}`)}</AppText>}
+        {noticeKind && <CaptionNotice kind={noticeKind} onUseMicrophone={switchToMicrophone} />}
+        {hasFeed ? <CaptionFeed /> : hasRoomForExample && <CaptionExample source={source} />}
         {hasOverlay && !isRunning && (
           <SegmentedControl
             options={SOURCES.map((value) => ({ value, label: t(`sources.${value}`) }))}

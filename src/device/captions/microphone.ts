@@ -21,6 +21,7 @@ export function createMicrophone(): Microphone {
 
 async function startCapture({ onSamples, onEnd }: CaptureListeners): Promise<Unsubscribe> {
   // Where iOS cannot convert the hardware's format, it delivers float whatever `encoding` asks for.
+  // eslint-disable-next-line import/namespace -- The rule mistakes this native module object for a namespace.
   const stream = new AudioModule.AudioStream({ sampleRate: SAMPLE_RATE, channels: 1, encoding: 'float32' });
   await stream.start().catch((error: unknown) => {
     stream.release();

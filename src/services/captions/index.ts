@@ -28,7 +28,7 @@ export async function createCaptionServices(
     const stopFunctions = [
       // Sign-out removes the user, and "Delete all my data" begins by expiring the session.
       session.store.subscribe((state, previous) => {
-        if (state.user === null || (state.isExpired && !previous.isExpired)) captions.reset();
+        if (state.user === null || state.isExpired) captions.reset();
         else if (state.token !== previous.token) void captionTrial.sendReports();
       }),
       adapters.network.subscribe(({ isOnline }) => isOnline && void captionTrial.sendReports()),

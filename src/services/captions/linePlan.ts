@@ -12,7 +12,7 @@ const MAX_OPEN_LINE_SAMPLES = toSampleCount(9);
 export const PADDING_SAMPLES = toSampleCount(0.1);
 
 /** The range to recognize as one line. */
-export interface LinePlan extends SampleRange {
+interface LinePlan extends SampleRange {
   /** True when the result replaces the text of the previous line. */
   isContinuation: boolean;
   /** True when the next audio belongs to another line. */

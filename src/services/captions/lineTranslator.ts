@@ -19,7 +19,7 @@ interface LineTranslatorOptions {
   signal: AbortSignal;
 }
 
-export interface LineTranslator {
+interface LineTranslator {
   /** Replaces a waiting line with the same ID. */
   submitLine(line: RecognizedLine): void;
   /** Called for each chunk of audio, which is the clock of the request timeout. */
