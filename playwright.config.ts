@@ -33,7 +33,8 @@ const webServer: PlaywrightTestConfig['webServer'] = [
     },
   },
   {
-    command: `expo export dev --platform web && sirv dev/dist --single --quiet --port ${new URL(PREVIEW_URL).port}`,
+    cwd: 'dev',
+    command: `expo export --platform web && sirv dist --single --quiet --port ${new URL(PREVIEW_URL).port}`,
     url: PREVIEW_URL,
     timeout: SERVER_START_TIMEOUT_MS,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
