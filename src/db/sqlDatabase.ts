@@ -3,6 +3,9 @@ import type { SqlConnection, SqlValue } from '@/types/adapters/storage';
 
 import { SQL_MIGRATIONS } from './sqlMigrations';
 
+/** An upper limit: 200 hours of speech are about 15 MB of text. */
+const PAGE_CACHE_KIB = 32 * 1024;
+
 /** Serializes access to the one connection, so that no statement runs inside another caller's transaction. */
 export interface SqlDatabase {
   selectRows<Row>(source: string, parameters: SqlValue[]): Promise<Row[]>;
@@ -36,6 +39,8 @@ async function runInTransaction(
 async function applyMigrations(connection: SqlConnection): Promise<SqlConnection> {
   // secure_delete overwrites deleted transcript text instead of leaving it in free pages.
   await connection.execAsync('PRAGMA secure_delete = ON');
+  // Library search scans every transcript on each keystroke. The default cache of 2 MB would reread them from disk.
+  await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const appliedCount = row?.user_version ?? 0;
   for (const [index, migration] of SQL_MIGRATIONS.entries()) {
