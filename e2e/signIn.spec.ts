@@ -58,6 +58,15 @@ test('a link that is used twice is refused with a way to get a new one', async (
   await expect.poll(async () => (await readSignInLink(page, email)).href).not.toBe(link.href);
 });
 
+test('Back from an expired link that launched the app opens Sign-in', async ({ page, t }) => {
+  await page.goto('/auth/verify?token=expired');
+  await expect(getButton(page, t('account:email.sendNew'))).toBeVisible();
+
+  await getButton(page, t('back')).click();
+
+  await expect(getButton(page, t('account:signIn.guest'))).toBeVisible();
+});
+
 test('Apple signs in on iOS', async ({ page, t }) => {
   const identityEmail = createEmailAddress();
   await launchApp(page, { platform: 'ios', identityEmail });

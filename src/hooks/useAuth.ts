@@ -1,11 +1,14 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { selectUiLanguage } from '@/i18n';
 import type { SignInOutcome } from '@/services/account/auth';
 import type { IdentityProviderName } from '@/types/adapters/account';
 
+import { useGoBack } from './useGoBack';
 import { useServices } from './useServices';
+import { useUser } from './useUser';
 
 export type SignInMethod = IdentityProviderName | 'guest';
 
@@ -50,6 +53,13 @@ export function useLinkSignIn(token: string): UseQueryResult<SignInOutcome> {
     staleTime: Infinity,
     refetchOnReconnect: false,
   });
+}
+
+/** A sign-in link that launched the app has no screen below it, and the Library is closed to a signed-out user. */
+export function useLeaveAuthPage(): () => void {
+  const router = useRouter();
+  const goBack = useGoBack();
+  return useUser() ? goBack : () => router.dismissTo('/sign-in');
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {

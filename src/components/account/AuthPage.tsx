@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { HighlightedHeading } from '@/components/ui/HighlightedHeading';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useLeaveAuthPage } from '@/hooks/useAuth';
 import { CONTROL_HEIGHT, SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { EnvelopeIllustration } from './EnvelopeIllustration';
@@ -19,28 +19,35 @@ const KEYBOARD_OFFSET = 2 * CONTROL_HEIGHT;
 interface AuthPageProps {
   title: string;
   message: string;
+  /** Stands on its own line after `message`, so that a typing error is easy to see. */
+  email?: string;
   children: ReactNode;
 }
 
 /** The layout of each step of an email sign-in. */
-export function AuthPage({ title, message, children }: AuthPageProps): ReactElement {
+export function AuthPage({ title, message, email, children }: AuthPageProps): ReactElement {
   const { t } = useTranslation();
-  const goBack = useGoBack();
-  const { height } = useWindowDimensions();
+  const leavePage = useLeaveAuthPage();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Screen>
-      <IconButton icon="chevron-back" label={t('back')} onPress={goBack} style={styles.back} />
+      <IconButton icon="chevron-back" label={t('back')} onPress={leavePage} style={styles.back} />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         <View style={styles.introduction}>
-          {height >= MIN_HEIGHT_WITH_ILLUSTRATION && <EnvelopeIllustration />}
+          {height / fontScale >= MIN_HEIGHT_WITH_ILLUSTRATION && <EnvelopeIllustration />}
           <HighlightedHeading isCentered>{title}</HighlightedHeading>
           <AppText aria-live="polite" color="onSurfaceVariant" align="center" style={styles.message}>
             {message}
           </AppText>
+          {email && (
+            <AppText variant="bodyStrong" align="center">
+              {email}
+            </AppText>
+          )}
         </View>
         {children}
       </KeyboardAwareScrollView>

@@ -70,7 +70,7 @@ function LinkSentPage({ email, onChangeEmail }: { email: string; onChangeEmail()
   const { t } = useTranslation('account');
   const resendLink = useSendSignInLink();
   return (
-    <AuthPage title={t('linkSent.title')} message={t('linkSent.message', { email })}>
+    <AuthPage title={t('linkSent.title')} message={t('linkSent.message')} email={email}>
       {resendLink.isSuccess ? (
         <NoticeCard tone="success" icon="checkmark-circle-outline" message={t('linkSent.resent')} />
       ) : resendLink.error ? (

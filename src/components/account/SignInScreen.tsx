@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppLogo } from '@/components/ui/AppLogo';
 import { AppText } from '@/components/ui/AppText';
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { NotesIllustration } from '@/components/ui/NotesIllustration';
@@ -20,18 +20,12 @@ import { hasErrorCode, toFailure } from '@/lib/appError';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { DeletionNotice } from './DeletionNotice';
-import { GoogleLogo } from './GoogleLogo';
 import { LegalLinks } from './LegalLinks';
 import { LibraryRedirect } from './LibraryRedirect';
+import { SignInMethodButton } from './SignInMethodButton';
 
 /** The illustration takes the height that the rest of the screen leaves, and is hidden below `minWidth`. */
 const ILLUSTRATION = { minWidth: 130, maxWidth: 300, aspectRatio: 1.2, otherContentHeight: 530, noticeHeight: 110 };
-
-const METHOD_APPEARANCES: Record<SignInMethod, Partial<ButtonProps>> = {
-  apple: { variant: 'inverse', icon: 'logo-apple' },
-  google: { variant: 'secondary', logo: <GoogleLogo size={18} /> },
-  guest: { variant: 'text' },
-};
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
@@ -57,10 +51,9 @@ export function SignInScreen(): ReactElement {
   const hasIllustration = illustrationWidth >= ILLUSTRATION.minWidth;
 
   const renderMethod = (method: SignInMethod): ReactElement => (
-    <Button
+    <SignInMethodButton
       key={method}
-      {...METHOD_APPEARANCES[method]}
-      label={t(`signIn.${method}`)}
+      method={method}
       isLoading={signIn.variables === method && (signIn.isPending || isSignedIn)}
       onPress={() => !signIn.isPending && signIn.mutate(method)}
     />

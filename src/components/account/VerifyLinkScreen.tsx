@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { Button } from '@/components/ui/Button';
 import { ErrorCard } from '@/components/ui/ErrorCard';
-import { useLinkSignIn } from '@/hooks/useAuth';
+import { useLeaveAuthPage, useLinkSignIn } from '@/hooks/useAuth';
 import { hasErrorCode, toFailure } from '@/lib/appError';
 
 import { AuthPage } from './AuthPage';
@@ -14,6 +15,7 @@ import { LibraryRedirect } from './LibraryRedirect';
 export function VerifyLinkScreen({ token }: { token: string }): ReactElement {
   const { t } = useTranslation('account');
   const { data: outcome, error, refetch } = useLinkSignIn(token);
+  const leavePage = useLeaveAuthPage();
 
   if (hasErrorCode(error, 'sign_in_link_expired', 'invalid_request')) return <EmailSignInScreen isAfterExpiredLink />;
   if (error) {
@@ -27,6 +29,7 @@ export function VerifyLinkScreen({ token }: { token: string }): ReactElement {
     return (
       <AuthPage title={t('verify.deletedTitle')} message={t('verify.deletedMessage')}>
         <DeletionNotice status="deleted" />
+        <Button label={t('verify.continue')} onPress={leavePage} />
       </AuthPage>
     );
   }

@@ -5,6 +5,8 @@ import { GoogleOneTapSignIn, isCancelledResponse, isSuccessResponse } from 'reac
 import { AppError } from '@/lib/appError';
 import type { IdentityProvider } from '@/types/adapters/account';
 
+import { AppleSignInButton } from './AppleSignInButton';
+
 /** Both providers copy the value that they receive into the token's `nonce` claim. */
 function hashNonce(nonce: string): Promise<string> {
   return digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce);
@@ -12,6 +14,7 @@ function hashNonce(nonce: string): Promise<string> {
 
 export function createAppleProvider(): IdentityProvider {
   return {
+    SignInButton: AppleSignInButton,
     async requestCredential(nonce) {
       const { identityToken, authorizationCode } = await signInAsync({
         nonce: await hashNonce(nonce),

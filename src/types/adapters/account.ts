@@ -11,6 +11,8 @@ export interface IdentityCredential {
 }
 
 export interface IdentityProvider {
+  /** The provider's own button, where its rules require it. Without one the app draws the button. */
+  SignInButton?: ComponentType<{ onPress(): void }>;
   /** Shows the provider's dialog. The token's `nonce` claim is the SHA-256 of `nonce`. Throws `cancelled`. */
   requestCredential(nonce: string): Promise<IdentityCredential>;
 }
