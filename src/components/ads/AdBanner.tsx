@@ -31,7 +31,7 @@ export function AdBanner(): ReactElement | null {
         {AdContent ? (
           <AdContent />
         ) : (
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {t('ad.placeholder')}
           </AppText>
         )}

@@ -15,10 +15,10 @@ interface PaywallHeaderProps {
 }
 
 export function PaywallHeader({ title, message, children }: PaywallHeaderProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
-      {height >= MIN_HEIGHT_WITH_LOGO && (
+      {height / fontScale >= MIN_HEIGHT_WITH_LOGO && (
         <View style={styles.logo}>
           <AppLogo size={60} />
         </View>

@@ -59,20 +59,20 @@ function ProPlan(): ReactElement {
   return (
     <>
       <View style={styles.row}>
-        <AppLogo size={48} />
-        <View style={styles.texts}>
-          <AppText variant="title">{t('plan.pro')}</AppText>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {t('plan.proUsage', { count: minutesUsed })}
-          </AppText>
-        </View>
+        <AppLogo size={40} />
+        <AppText variant="title" style={styles.planName}>
+          {t('plan.pro')}
+        </AppText>
         <StatusChip tone="success" icon="checkmark" label={t('plan.active')} />
       </View>
-      {expiresAt !== null && (
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.button}>
-          {t('plan.renewal', { date: new Date(expiresAt).toLocaleDateString(i18n.language, dateOptions) })}
-        </AppText>
-      )}
+      <View>
+        <AppText>{t('plan.proUsage', { count: minutesUsed })}</AppText>
+        {expiresAt !== null && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('plan.renewal', { date: new Date(expiresAt).toLocaleDateString(i18n.language, dateOptions) })}
+          </AppText>
+        )}
+      </View>
       <Button
         label={t('plan.manage')}
         variant="secondary"
@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   figureRow: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  texts: { flex: 1 },
+  planName: { flex: 1 },
   button: { marginTop: SPACING.xs },
 });
