@@ -1,4 +1,5 @@
 import { getChargeMinutes } from '@/lib/time';
+import type { Item } from '@/types/item';
 
 import type { LibraryDependencies } from './dependencies';
 
@@ -9,13 +10,20 @@ export interface ItemCharges {
   sendDueRefund(itemId: string): Promise<void>;
 }
 
+/** Reading a link's subtitles makes its charge final on the server, even if the response is lost. */
+export function canChargeBeFinal({ sourceType, mediaPath }: Item): boolean {
+  return sourceType === 'link' && mediaPath === null;
+}
+
 export function createItemCharges({ items, usage }: LibraryDependencies): ItemCharges {
   return {
     async sendDueRefund(itemId) {
       const item = items.get(itemId);
       if (item?.chargeState !== 'refundDue') return;
       await usage.refund({ itemId, attempt: item.chargeAttempt });
-      await items.update(itemId, { chargeState: 'none', chargeAttempt: item.chargeAttempt + 1 });
+      // The refund of a final charge is refused. Retry then sends the same attempt, which is not counted again.
+      const chargeAttempt = canChargeBeFinal(item) ? item.chargeAttempt : item.chargeAttempt + 1;
+      await items.update(itemId, { chargeState: 'none', chargeAttempt });
     },
     async openCharge(itemId) {
       const item = items.get(itemId);

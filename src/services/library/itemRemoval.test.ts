@@ -1,6 +1,15 @@
 import type { Services } from '@/services/createServices';
 import { createTestServices } from '@test/createTestServices';
-import { createGate, holdTranscriber, importFile, importReadyFile, launchApp } from '@test/libraryFixtures';
+import {
+  createGate,
+  createSentences,
+  holdTranscriber,
+  importFile,
+  importReadyFile,
+  launchApp,
+  listTexts,
+  waitForStatus,
+} from '@test/libraryFixtures';
 
 const NO_DATA = { itemIds: [], transcriptIds: [], summaries: [], files: [] };
 
@@ -47,6 +56,32 @@ describe('deleteItem', () => {
     adapters.network.setState({ isOnline: false });
     await services.library.deleteItem(itemId);
     expect(services.pendingDeletions.store.getState().deletions).toEqual([{ kind: 'item', id: itemId }]);
+  });
+});
+
+describe('hideItem', () => {
+  async function hideDuringTranscription() {
+    const app = await launchApp();
+    const transcribe = jest.spyOn(app.adapters.transcriber, 'transcribe');
+    const gate = holdTranscriber(app, 60_000);
+    const itemId = await importFile(app);
+    await gate.reached;
+    await app.services.library.hideItem(itemId);
+    gate.open();
+    return { ...app, itemId, transcribe };
+  }
+
+  it('aborts a transcription, so that its charge is still refundable when Undo expires', async () => {
+    const { transcribe } = await hideDuringTranscription();
+    expect(transcribe.mock.calls[0]?.[2].signal.aborted).toBe(true);
+  });
+
+  it('is undone by restoreItem, which resumes the transcription under the same charge', async () => {
+    const { services, backend, itemId } = await hideDuringTranscription();
+    await services.library.restoreItem(itemId);
+    await waitForStatus(services, itemId, 'ready');
+    expect(await listTexts(services, itemId)).toEqual(createSentences(12));
+    expect(backend.state.charges).toMatchObject([{ state: 'final' }]);
   });
 });
 

@@ -85,6 +85,40 @@ describe('a link with subtitles', () => {
     await waitForMedia(app, id);
   });
 
+  it('keeps downloading its audio when the guest signs in', async () => {
+    const app = await launchWithLinks();
+    const gate = createGate();
+    const downloadFile = jest.spyOn(app.adapters.files, 'downloadFile').mockImplementationOnce(gate.pass);
+    await waitForStatus(app.services, await importLink(app), 'ready');
+    await gate.reached;
+    const { token, user } = app.backend.state;
+    const accountUser = { ...user, id: 'account-1', isGuest: false };
+    await app.services.session.save({ token, user: accountUser, expiresAt: '2100-01-01T00:00:00Z' });
+    expect(downloadFile.mock.calls[0]?.[0].signal?.aborted).toBe(false);
+  });
+
+  it('is charged once when the retry of a lost response is cancelled and retried', async () => {
+    const app = await launchWithLinks();
+    app.backend.failOnce('GET /items/{id}/transcript', 'timeout');
+    const { id } = await waitForStatus(app.services, await importLink(app), 'failed');
+    await app.services.api.getTranscript(id);
+    await app.services.pipeline.retry(id);
+    await app.services.pipeline.cancel(id);
+    await app.services.pipeline.retry(id);
+    await waitForStatus(app.services, id, 'ready');
+    expect(app.backend.state.usage.minutesUsed).toBe(12);
+  });
+
+  it('is charged again by Retry after a cancellation that was refunded', async () => {
+    const app = await launchWithLinks();
+    app.backend.failOnce('GET /items/{id}/transcript', 'unreachable');
+    const { id } = await waitForStatus(app.services, await importLink(app), 'failed');
+    await app.services.pipeline.cancel(id);
+    await app.services.pipeline.retry(id);
+    await waitForStatus(app.services, id, 'ready');
+    expect(app.backend.state.charges.map(({ state }) => state)).toEqual(['refunded', 'final']);
+  });
+
   it('is charged once when reading them fails and is retried', async () => {
     const app = await launchWithLinks();
     app.backend.failOnce('GET /items/{id}/transcript', 'timeout');

@@ -8,7 +8,7 @@ import type { ProgressTracker } from './progress';
 /** Downloads the audio of links that already have a transcript. Their pipeline does not wait for it. */
 export interface MediaDownloads {
   download(itemId: string): Promise<void>;
-  /** Continues the signed-in user's pending downloads, and stops those of other users. */
+  /** Continues the signed-in user's pending downloads, and stops every download when no user is signed in. */
   resumePending(): void;
   abort(itemId: string): Promise<void>;
   abortAll(): void;
@@ -36,22 +36,21 @@ export function createMediaDownloads(core: CoreServices, progress: ProgressTrack
 
   const download = (itemId: string): Promise<void> => jobs.start(itemId, (signal) => runDownload(itemId, signal));
 
-  return {
-    download,
-    resumePending() {
-      const userId = session.store.getState().user?.id;
-      for (const { id, isMediaPending, isDeleted, userId: ownerId } of Object.values(
-        items.store.getState().itemsById,
-      )) {
-        if (ownerId !== userId) void jobs.abort(id);
-        else if (isMediaPending && !isDeleted && !jobs.has(id) && adapters.network.getState().isOnline) {
-          download(id).catch((error: unknown) => {
-            if (!hasErrorCode(error, 'cancelled')) adapters.logError(`Item ${id} has no audio yet.`, error);
-          });
-        }
-      }
-    },
-    abort: jobs.abort,
-    abortAll: () => jobs.listItemIds().forEach((itemId) => void jobs.abort(itemId)),
-  };
+  function abortAll(): void {
+    for (const itemId of jobs.listItemIds()) void jobs.abort(itemId);
+  }
+
+  function resumePending(): void {
+    const { user } = session.store.getState();
+    if (!user) return abortAll();
+    if (!adapters.network.getState().isOnline) return;
+    for (const { id, isMediaPending, isDeleted } of items.listByUser(user.id)) {
+      if (!isMediaPending || isDeleted || jobs.has(id)) continue;
+      download(id).catch((error: unknown) => {
+        if (!hasErrorCode(error, 'cancelled')) adapters.logError(`Item ${id} has no audio yet.`, error);
+      });
+    }
+  }
+
+  return { download, resumePending, abort: jobs.abort, abortAll };
 }

@@ -153,6 +153,28 @@ describe('a failed transcription', () => {
   });
 });
 
+it('an attempt that the server has already refunded is replaced by the next one', async () => {
+  const app = await launchApp();
+  app.backend.failOnce('POST /usage/charge', new BackendError(409, 'charge_refunded'));
+  await importReadyFile(app);
+  expect(app.backend.state.charges).toMatchObject([{ attempt: 2, state: 'final' }]);
+});
+
+it('an item whose state could not be stored resumes when the app returns to the foreground', async () => {
+  const app = await launchApp();
+  const gate = holdTranscriber(app, 60_000);
+  const itemId = await importFile(app);
+  await gate.reached;
+  const setItem = jest.spyOn(app.adapters.keyValueStore, 'setItem').mockRejectedValue(new Error('The disk is full.'));
+  await new Promise<void>((resolve) => {
+    app.adapters.logError = (message) => void (message.includes('was not stored') && resolve());
+    gate.open();
+  });
+  setItem.mockRestore();
+  app.adapters.appState.setState({ isActive: true });
+  expect(await waitForStatus(app.services, itemId, 'ready')).toMatchObject({ transcriptVersion: 1 });
+});
+
 describe('a charge that times out', () => {
   it('does not start the transcription', async () => {
     const app = await launchApp();

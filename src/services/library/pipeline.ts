@@ -1,10 +1,10 @@
-import { AppError, toFailure } from '@/lib/appError';
+import { AppError, hasErrorCode, toFailure } from '@/lib/appError';
 import { getChargeMinutes } from '@/lib/time';
 import type { Failure } from '@/types/errors';
 import { isProcessing, needsTranscript, type Item } from '@/types/item';
 import type { ReadonlyStore, Unsubscribe } from '@/types/store';
 
-import { createItemCharges } from './charges';
+import { canChargeBeFinal, createItemCharges } from './charges';
 import type { LibraryDependencies } from './dependencies';
 import { getMediaUri } from './deviceTranscription';
 import { createJobRegistry } from './jobRegistry';
@@ -38,22 +38,23 @@ export function createPipeline(dependencies: LibraryDependencies): Pipeline {
   const cancellingItemIds = new Set<string>();
   let isStarted = false;
 
-  function shouldRun(item: Item | null): boolean {
-    if (!isStarted || !item || cancellingItemIds.has(item.id)) return false;
-    return (
-      item.userId === session.store.getState().user?.id && (isProcessing(item) || item.chargeState === 'refundDue')
-    );
+  /** A hidden item is paused, so that its charge does not become final while Undo is offered. */
+  function canRun(item: Item | null): boolean {
+    return isStarted && item !== null && !item.isDeleted && item.userId === session.store.getState().user?.id;
+  }
+
+  function hasWork(item: Item): boolean {
+    return !cancellingItemIds.has(item.id) && (isProcessing(item) || item.chargeState === 'refundDue');
   }
 
   /** Makes the running jobs match the stored items. An interrupted transcription starts before queued items. */
   function reconcileJobs(): void {
-    const userId = session.store.getState().user?.id;
     for (const itemId of jobs.listItemIds()) {
-      if (!isStarted || items.get(itemId)?.userId !== userId) void jobs.abort(itemId);
+      if (!canRun(items.get(itemId))) void jobs.abort(itemId);
     }
     const getRank = (item: Item): number => (item.status === 'transcribing' ? 0 : item.createdAt);
     const waitingItems = Object.values(items.store.getState().itemsById)
-      .filter((item) => shouldRun(item) && !jobs.has(item.id))
+      .filter((item) => hasWork(item) && canRun(item) && !jobs.has(item.id))
       .sort((first, second) => getRank(first) - getRank(second));
     for (const { id } of waitingItems) {
       jobs
@@ -70,7 +71,12 @@ export function createPipeline(dependencies: LibraryDependencies): Pipeline {
       // An aborted job leaves the item as it is, to be resumed or cancelled.
       if (signal.aborted) return;
       if (!(error instanceof AppError)) adapters.logError(`Item ${itemId} failed unexpectedly.`, error);
-      await items.update(itemId, (item) => getFailureChanges(item, toFailure(error)));
+      await items.update(itemId, (item) =>
+        // The server has closed this attempt. The item is still processing, so its next job charges a new one.
+        hasErrorCode(error, 'charge_refunded') && needsTranscript(item)
+          ? { chargeState: 'none', chargeAttempt: item.chargeAttempt + 1 }
+          : getFailureChanges(item, toFailure(error)),
+      );
     }
   }
 
@@ -117,6 +123,8 @@ export function createPipeline(dependencies: LibraryDependencies): Pipeline {
       const stopFunctions = [
         items.store.subscribe(reconcileJobs),
         session.store.subscribe(reconcileJobs),
+        // A job whose state could not be stored starts again when the user returns, perhaps from freeing space.
+        adapters.appState.subscribe(reconcileJobs),
         session.store.subscribe(mediaDownloads.resumePending),
         adapters.network.subscribe(mediaDownloads.resumePending),
         adapters.appState.subscribe(mediaDownloads.resumePending),
@@ -134,9 +142,7 @@ export function createPipeline(dependencies: LibraryDependencies): Pipeline {
 }
 
 function getFailureChanges(item: Item, failure: Failure): Partial<Item> {
-  // Reading subtitles makes a charge final even if the response is lost, so Retry continues under the same charge.
-  const isReadingSubtitles = item.sourceType === 'link' && item.mediaPath === null;
-  const isRefundDue = item.chargeState === 'open' && !isReadingSubtitles;
+  const isRefundDue = item.chargeState === 'open' && !canChargeBeFinal(item);
   return { status: 'failed', failure, chargeState: isRefundDue ? 'refundDue' : item.chargeState };
 }
 
