@@ -71,6 +71,18 @@ test('Undo restores an item that was swiped away', async ({ page, t }) => {
   await expect(page.getByText('Design review', { exact: true })).toBeVisible();
 });
 
+test('Undo brings the last row of a list back into view', async ({ page, t }) => {
+  await seedItems(page, [
+    { title: 'Design review', createdAt: 2000 },
+    { title: 'Team call', createdAt: 1000 },
+  ]);
+  await swipeRow(page, 'Team call');
+
+  await page.getByRole('button', { name: t('library:deletion.undo') }).click();
+
+  await expect(page.getByText('Team call', { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
 test('swiping one row leaves the next one in place', async ({ page }) => {
   await seedItems(page, [
     { title: 'Design review', createdAt: 2000 },

@@ -10,10 +10,11 @@ import {
   LONG_SAMPLE,
   readStoredItems,
   returnToLibrary,
+  SHORT_SAMPLE,
   submitImport,
   waitForItemStatus,
 } from './support/importMedia';
-import { getAuthorizationHeaders, launchAsGuest, setPreviewOptions } from './support/preview';
+import { getAuthorizationHeaders, launchAsGuest, setPreviewOptions, setUsage } from './support/preview';
 
 const SAMPLE_CUE_COUNT = readFileSync('dev/samples/coral-reefs.vtt', 'utf8').split('-->').length - 1;
 
@@ -81,6 +82,23 @@ test("a reload during the download of a link's audio continues it", async ({ pag
   await page.reload();
 
   await expect.poll(() => readStoredItems(page)).toMatchObject([{ status: 'ready', mediaPath: expect.any(String) }]);
+});
+
+test('Retry of an item whose late charge was refused says when the phone is offline', async ({ page, t }) => {
+  await setPreviewOptions(page, { isOnline: false });
+  await chooseFile(page, t, { sampleName: SHORT_SAMPLE });
+  await waitForItemStatus(page, await submitImport(page, t), 'failed');
+  await returnToLibrary(page, t);
+  await setUsage(page, { minutesUsed: 60 });
+  await setPreviewOptions(page, { isOnline: true });
+  const retryButton = page.getByRole('button', { name: t('library:actions.retryItem', { title: SHORT_SAMPLE }) });
+  await retryButton.click();
+  await expect.poll(() => readStoredItems(page)).toMatchObject([{ failure: { code: 'minutes_exhausted' } }]);
+  await setPreviewOptions(page, { isOnline: false });
+
+  await retryButton.click();
+
+  await expect(page.getByText(t('errors:codes.offline.title'), { exact: true })).toBeVisible();
 });
 
 test('a failed transcription is refunded, and Retry in the Library completes it', async ({ page, t }) => {

@@ -14,7 +14,7 @@ const TYPING_PAUSE_MS = 800;
 
 export type ImportPreviewState =
   | { status: 'empty' | 'invalidLink' | 'loading' }
-  | { status: 'failed'; failure: Failure; retry(): void }
+  | { status: 'failed'; failure: Failure; retry?(): void }
   | { status: 'ready'; preview: ImportPreview };
 
 function useIsTyping(source: ImportSource | null): boolean {
@@ -31,7 +31,7 @@ export function useImportPreview(source: ImportSource | null): ImportPreviewStat
   const isOnline = useIsOnline();
   const isTyping = useIsTyping(source);
   const url = source?.kind === 'text' ? findUrl(source.text) : null;
-  const fileSource = source?.kind === 'text' ? null : source;
+  const fileSource = source !== null && 'file' in source ? source : null;
 
   // `isOnline` is in the key, so that a link shows the offline message, and its preview again on reconnect.
   const linkQuery = useQuery({
@@ -46,6 +46,7 @@ export function useImportPreview(source: ImportSource | null): ImportPreviewStat
   });
 
   if (source === null) return { status: 'empty' };
+  if (source.kind === 'failure') return { status: 'failed', failure: source.failure };
   if (source.kind === 'text' && url === null) {
     return { status: isTyping || source.text.trim() === '' ? 'empty' : 'invalidLink' };
   }

@@ -5,9 +5,7 @@ import { useStore } from 'zustand';
 import { toFailure } from '@/lib/appError';
 import type { ImportSource } from '@/services/library/importer';
 
-import { useFailureText } from './useFailureText';
 import { useServices } from './useServices';
-import { useShowSnackbar } from './useSnackbar';
 
 export interface ImportActions {
   setSource(source: ImportSource | null): void;
@@ -24,16 +22,16 @@ export function useImportSource(): ImportSource | null {
 
 export function useImportActions(): ImportActions {
   const { adapters, importer } = useServices();
-  const showSnackbar = useShowSnackbar();
-  const getFailureText = useFailureText();
 
   function openImport(source: ImportSource | null): void {
     importer.setSource(source);
     router.navigate('/import');
   }
 
+  /** The sheet shows the failure itself, because on iOS it would cover a snackbar. */
   function showFailure(error: unknown): void {
-    showSnackbar({ text: getFailureText(toFailure(error)).title });
+    adapters.logError('The source of an import could not be read.', error);
+    openImport({ kind: 'failure', failure: toFailure(error) });
   }
 
   return {
@@ -56,6 +54,8 @@ export function useIncomingShares(): void {
     () =>
       adapters.subscribeToShares((share) => {
         importer.setSource(share);
+        // The photo picker or the Paywall can be open above an Import sheet, which would otherwise open twice.
+        router.dismissTo('/');
         router.navigate('/import');
       }),
     [adapters, importer],

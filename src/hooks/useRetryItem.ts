@@ -1,13 +1,17 @@
-import { hasErrorCode } from '@/lib/appError';
+import { hasErrorCode, toFailure } from '@/lib/appError';
 import { getChargeMinutes } from '@/lib/time';
 
+import { useFailureText } from './useFailureText';
 import { useOpenPaywall } from './useOpenPaywall';
 import { useServices } from './useServices';
+import { useShowSnackbar } from './useSnackbar';
 
 /** Returns a function that retries a failed item. While minutes are the cause, it opens the Paywall first. */
 export function useRetryItem(): (itemId: string) => void {
-  const { adapters, items, pipeline } = useServices();
+  const { items, pipeline } = useServices();
   const openPaywall = useOpenPaywall();
+  const showSnackbar = useShowSnackbar();
+  const getFailureText = useFailureText();
 
   return function retryItem(itemId) {
     pipeline.retry(itemId).catch((error: unknown) => {
@@ -15,7 +19,7 @@ export function useRetryItem(): (itemId: string) => void {
       if (item && hasErrorCode(error, 'minutes_exhausted')) {
         openPaywall({ kind: 'minutes', requiredMinutes: getChargeMinutes(item.durationSec) }, () => retryItem(itemId));
       } else {
-        adapters.logError(`Item ${itemId} was not retried.`, error);
+        showSnackbar({ text: getFailureText(toFailure(error)).title });
       }
     });
   };

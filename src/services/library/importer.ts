@@ -5,6 +5,7 @@ import type { SerialQueue } from '@/lib/serialQueue';
 import { collapseWhitespace } from '@/lib/text';
 import { getChargeMinutes } from '@/lib/time';
 import type { PickedFile } from '@/types/adapters/media';
+import type { Failure } from '@/types/errors';
 import { MAX_TITLE_LENGTH, type Item } from '@/types/item';
 import type { ReadonlyStore } from '@/types/store';
 
@@ -22,9 +23,11 @@ export type ImportPreview = { title: string; durationSec: number; thumbnailUri: 
   { sourceType: 'link'; url: string } | { sourceType: 'file' | 'photo'; uri: string; info: MediaInfo }
 );
 
-/** What the user has entered in the Import sheet, picked, or shared from another app. */
+/** What the user has entered in the Import sheet, picked, or shared from another app, or why it could not be read. */
 export type ImportSource =
-  { kind: 'text'; text: string; isTyping?: boolean } | { kind: 'file' | 'photo'; file: PickedFile };
+  | { kind: 'text'; text: string; isTyping?: boolean }
+  | { kind: 'file' | 'photo'; file: PickedFile }
+  | { kind: 'failure'; failure: Failure };
 
 export interface Importer {
   /** Passes the source between routes. It is not a route parameter, so that a deep link cannot name a local file. */
