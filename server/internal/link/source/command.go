@@ -12,8 +12,14 @@ import (
 	"time"
 )
 
-// terminationTimeout is how long a canceled subprocess has to stop its own children before it is killed.
-const terminationTimeout = 2 * time.Second
+const (
+	// terminationTimeout is how long a canceled subprocess has to stop its own children before it is killed.
+	terminationTimeout = 2 * time.Second
+
+	// ffmpeg and yt-dlp catch a signal and then exit with these. A service manager signals them with the server.
+	ffmpegSignalExitCode = 255
+	ytdlpSignalMessage   = "\nERROR: Interrupted by user\n"
+)
 
 // command is one run of yt-dlp, ffmpeg or ffprobe.
 type command struct {
@@ -49,12 +55,18 @@ func (c command) run(ctx context.Context) (output, error) {
 	if ctx.Err() != nil {
 		return output{}, context.Cause(ctx)
 	}
-	var exitError *exec.ExitError
-	if err != nil && (!errors.As(err, &exitError) || !exitError.Exited()) {
+	if err != nil && !hasRunToEnd(err, stderr.String()) {
 		return output{}, fmt.Errorf("run %s: %w", c.name, err)
 	}
 	if err != nil && strings.Contains(stderr.String(), "No space left on device") {
 		return output{}, fmt.Errorf("run %s in %s: %w", c.name, c.directory, syscall.ENOSPC)
 	}
 	return output{stdout: stdout.Bytes(), stderr: stderr.String(), hasFailed: err != nil}, nil
+}
+
+// hasRunToEnd is false for a subprocess that did not start or that a signal stopped.
+func hasRunToEnd(runErr error, stderr string) bool {
+	exitError, hasStarted := errors.AsType[*exec.ExitError](runErr)
+	return hasStarted && exitError.Exited() &&
+		exitError.ExitCode() != ffmpegSignalExitCode && !strings.HasSuffix(stderr, ytdlpSignalMessage)
 }

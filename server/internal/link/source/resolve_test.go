@@ -8,6 +8,7 @@ import (
 	"os"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -25,7 +26,10 @@ func startSite(t *testing.T) (*linktest.Site, *Fetcher) {
 		assert.NoError(t, err)
 		assert.Empty(t, entries, "temporary files")
 	})
-	return site, NewFetcher(Options{Policy: site.GetPolicy(), TempDirectory: directory, MinYtdlpVersion: AnyYtdlpVersion})
+	// The result must not depend on how long yt-dlp takes on a loaded machine.
+	limits := DefaultLimits
+	limits.ResolveTimeout = 5 * time.Minute
+	return site, NewFetcher(Options{Policy: site.GetPolicy(), Limits: limits, TempDirectory: directory, MinYtdlpVersion: AnyYtdlpVersion})
 }
 
 func resolveLink(t *testing.T, fetcher *Fetcher, linkURL string) Media {
