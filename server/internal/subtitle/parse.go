@@ -29,15 +29,16 @@ type cue struct {
 }
 
 // sourceRepairs rewrite forms from which astisub would drop text or spaces.
+// Each pattern starts with a literal, which lets regexp skip the text between matches.
 var sourceRepairs = []struct {
 	pattern     *regexp.Regexp
 	replacement string
 }{
 	// A CRLF that spans two of its reads counts as two line breaks.
-	{regexp.MustCompile(`\r*\n|\r`), "\n"},
+	{regexp.MustCompile(`\r(\r*\n)?`), "\n"},
 	// YouTube starts a cue with a line of one space, which astisub takes for the end of the cue.
 	{regexp.MustCompile(`(-->.*\n)[ \t]+\n`), "$1"},
-	{regexp.MustCompile(`(?i)<br */?>`), " "},
+	{regexp.MustCompile(`<[bB][rR] */?>`), " "},
 	{regexp.MustCompile(`>[ \t]+<`), ">&nbsp;<"},
 }
 
@@ -97,7 +98,9 @@ func readCues(content []byte) ([]cue, error) {
 func cleanLine(line string) string {
 	// astisub decodes only &amp;, &lt; and &nbsp;.
 	line = characterReference.ReplaceAllStringFunc(line, html.UnescapeString)
-	line = speakerChangeMark.ReplaceAllString(line, " ")
+	if strings.Contains(line, ">>") {
+		line = speakerChangeMark.ReplaceAllString(line, " ")
+	}
 	words := strings.FieldsFunc(line, func(character rune) bool {
 		return unicode.IsSpace(character) || unicode.IsControl(character)
 	})
