@@ -36,7 +36,8 @@ test('a purchase continues the blocked import', async ({ page, t }) => {
 
 test('acceptance 11: Pro imports a 90-minute file with no limit and no ads', async ({ page, t }) => {
   test.slow();
-  await launchAsGuest(page, t, { transcriberDelayMs: 0 });
+  // Each window is one transaction, which is slow in the browser's SQLite.
+  await launchAsGuest(page, t, { transcriberDelayMs: 0, transcriberWindowSec: 1800 });
   await getButton(page, t('paywall:ad.remove')).click();
   await purchasePro(page, t);
 
