@@ -24,11 +24,17 @@ export function concatenateSamples(chunks: Int16Array[]): Int16Array {
   return samples;
 }
 
-/** `floatSamples` must be in [-1, 1]. */
-export function convertToInt16(floatSamples: Float32Array): Int16Array {
-  // On Hermes `length` is a getter call, which would double the cost of this loop.
-  const { length } = floatSamples;
-  const samples = new Int16Array(length);
-  for (let index = 0; index < length; index++) samples[index] = (floatSamples[index] ?? 0) * INT16_MAX;
+/** `floatSamples` must be interleaved and in [-1, 1]. */
+export function convertToMonoInt16(floatSamples: Float32Array, channelCount: number): Int16Array {
+  const frameCount = Math.floor(floatSamples.length / channelCount);
+  const samples = new Int16Array(frameCount);
+  const scale = INT16_MAX / channelCount;
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    let sum = 0;
+    for (let channel = 0; channel < channelCount; channel++) {
+      sum += floatSamples[frameIndex * channelCount + channel] ?? 0;
+    }
+    samples[frameIndex] = sum * scale;
+  }
   return samples;
 }
