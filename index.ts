@@ -1,3 +1,6 @@
+// First, because mediabunny reads the global TextDecoder when it is imported.
+import '@/device/textDecoderPolyfill';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 

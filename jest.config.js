@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['uuid', 'whisper.rn', '@shopify/flash-list', 'mediabunny'];
+const ES_MODULE_PACKAGES = ['uuid', 'whisper.rn', '@shopify/flash-list', 'mediabunny', '@kayahr/text-encoding'];
 
 module.exports = {
   preset: 'jest-expo',
