@@ -73,6 +73,10 @@ export class File extends Entry {
     mockDisk.contents.set(this.uri, new Uint8Array());
   }
 
+  write(text: string): void {
+    mockDisk.contents.set(this.uri, new TextEncoder().encode(text));
+  }
+
   delete(): void {
     mockDisk.contents.delete(this.uri);
   }

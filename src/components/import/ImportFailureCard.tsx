@@ -11,6 +11,7 @@ const PERMANENT_CAUSES: (ErrorCode | LinkFailureReason)[] = [
   'unsupported_format',
   'no_audio',
   'media_too_long',
+  'media_missing',
   'invalid_url',
   'blocked_address',
   'not_found',
@@ -29,10 +30,16 @@ interface ImportFailureCardProps {
 export function ImportFailureCard({ failure, isLink, onRetry }: ImportFailureCardProps): ReactElement {
   const { t } = useTranslation('import');
   const { browseFiles } = useImportActions();
+
+  function getMessage(): string | undefined {
+    if (failure.code === 'media_missing') return t('fileMissing');
+    return isLink && failure.code === 'offline' ? t('link.offline') : undefined;
+  }
+
   return (
     <ErrorCard
       failure={failure}
-      message={isLink && failure.code === 'offline' ? t('link.offline') : undefined}
+      message={getMessage()}
       onRetry={PERMANENT_CAUSES.includes(failure.reason ?? failure.code) ? undefined : onRetry}
     >
       {failure.code === 'link_unavailable' && (

@@ -15,10 +15,10 @@ jest.mock('expo-sharing', () => ({
 const SHARED_URI = 'file:///cache/expo-sharing/1/talk.mp4';
 
 /** Subscribes, then brings the app to the foreground. Like the native module, clearing deletes the shared file. */
-async function receiveShares(payload) {
+async function receiveShares(payload, { isReadable = true } = {}) {
   jest.resetAllMocks();
   resetMockDisk();
-  mockDisk.contents.set(SHARED_URI, new Uint8Array(3));
+  if (isReadable) mockDisk.contents.set(SHARED_URI, new Uint8Array(3));
   getSharedPayloads.mockReturnValue([payload]);
   getResolvedSharedPayloadsAsync.mockResolvedValue([
     { ...payload, contentUri: SHARED_URI, originalName: 'Talk #1.mp4' },
@@ -48,4 +48,9 @@ it('does not request a shared link from the phone', async () => {
 it('keeps a shared file readable after the payload is cleared', async () => {
   const [{ file }] = await receiveShares({ shareType: 'video', value: 'content://media/1' });
   expect([file.name, mockDisk.contents.has(file.uri)]).toEqual(['Talk #1.mp4', true]);
+});
+
+it('delivers a file that could not be copied, so that the Import sheet reports it', async () => {
+  const shares = await receiveShares({ shareType: 'video', value: 'content://media/1' }, { isReadable: false });
+  expect(shares).toEqual([{ kind: 'file', file: { uri: SHARED_URI, name: 'Talk #1.mp4' } }]);
 });

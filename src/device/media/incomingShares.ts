@@ -6,7 +6,7 @@ import { createSerialQueue } from '@/lib/serialQueue';
 import type { IncomingShare, MediaAdapters } from '@/types/adapters/media';
 import type { SystemAdapters } from '@/types/adapters/system';
 
-import { resetCacheDirectory } from '../cacheDirectories';
+import { deleteCacheDirectory, getCacheFile } from '../cacheDirectories';
 
 export function createShareSubscription({
   appState,
@@ -50,7 +50,10 @@ async function takeSharedFile(): Promise<IncomingShare | null> {
   if (!payload?.contentUri) return null;
   const file = new File(payload.contentUri);
   const name = payload.originalName ?? file.name;
-  const destination = new File(resetCacheDirectory('shares'), `${Date.now()}${file.extension}`);
+  // On Android a failed copy is not reported. The Import sheet shows `media_missing` for it.
+  if (!file.exists) return { kind: 'file', file: { uri: file.uri, name } };
+  deleteCacheDirectory('shares');
+  const destination = getCacheFile('shares', `${Date.now()}${file.extension}`);
   await file.move(destination);
   return { kind: 'file', file: { uri: destination.uri, name } };
 }

@@ -1,6 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
 import { getRandomBytes } from 'expo-crypto';
-import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
@@ -11,7 +10,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { SharedDocument, SystemAdapters } from '@/types/adapters/system';
 
-import { resetCacheDirectory } from '../cacheDirectories';
+import { deleteCacheDirectory, getCacheFile } from '../cacheDirectories';
 import { getDeviceId } from './deviceId';
 import { createServerConnection } from './serverConnection';
 
@@ -76,7 +75,8 @@ function createAppStateStore(): SystemAdapters['appState'] {
 
 /** The file outlives the call, because the receiving app can read it after the share sheet has closed. */
 async function shareDocument({ fileName, mimeType, content }: SharedDocument): Promise<void> {
-  const file = new File(resetCacheDirectory('exports'), fileName);
+  deleteCacheDirectory('exports');
+  const file = getCacheFile('exports', fileName);
   file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
 }
