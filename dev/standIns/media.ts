@@ -10,6 +10,7 @@ const SAMPLES = [
   { fileName: 'supply-and-demand', name: 'Supply and demand.mp4', durationMs: 100_000 },
 ];
 const THUMBNAIL_WIDTH = 640;
+const HELD_DOWNLOAD_FRACTION = 0.4;
 
 declare global {
   interface Window {
@@ -58,7 +59,8 @@ function createPhotoLibrary(environment: PreviewEnvironment, sampleVideos: Photo
       return videos.slice(offset, offset + limit);
     },
     isInCloud,
-    async getVideoUri(videoId) {
+    async getVideoUri(videoId, { onProgress }) {
+      onProgress(HELD_DOWNLOAD_FRACTION);
       await waitUntilReleased(environment, 'isCloudDownloadHeld');
       if ((await isInCloud()) && !options.getState().isOnline) {
         throw new AppError('cloud_download_failed', `${videoId} is in the cloud and isOnline is false.`);

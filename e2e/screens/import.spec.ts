@@ -140,6 +140,8 @@ test('no videos in photos', async ({ page, t }) => {
 test('downloading from the cloud, then its failure', async ({ page, t }) => {
   await setPreviewOptions(page, { arePhotosInCloud: true, isCloudDownloadHeld: true });
   await choosePhoto(page, t);
+  const progressBar = page.getByRole('progressbar', { name: t('import:photos.downloadingTitle') });
+  await expect(progressBar).toHaveAttribute('aria-valuenow', '40');
   await captureWhenVisible(page, t('import:photos.downloadingTitle'), 'photos-downloading');
   await setPreviewOptions(page, { isOnline: false, isCloudDownloadHeld: false });
   await captureWhenVisible(page, t('errors:codes.cloud_download_failed.title'), 'photos-download-failed');

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { toFailure } from '@/lib/appError';
 import type { PhotoAccess, PhotoVideo } from '@/types/adapters/media';
@@ -26,10 +26,10 @@ export interface PhotoSelection {
   /** The video that is being opened, or that failed to open. */
   video: PhotoVideo | null;
   isPending: boolean;
-  isDownloading: boolean;
+  /** From 0 to 1 while the video downloads from the cloud, and otherwise null. */
+  downloadFraction: number | null;
   failure: Failure | null;
-  /** Ignores the result of a running download, which the system does not let an app stop. */
-  dismiss(): void;
+  cancel(): void;
 }
 
 /** Asks for access on first use, and reads it again when the user returns from the system settings. */
@@ -74,13 +74,24 @@ export function usePhotoVideos(): PhotoVideos {
 /** Resolves a video to a file, from the cloud if needed, and continues in the Import sheet. */
 export function usePhotoSelection(): PhotoSelection {
   const { adapters, importer } = useServices();
-  const [cloudVideoId, setCloudVideoId] = useState<string | null>(null);
+  const [downloadFraction, setDownloadFraction] = useState<number | null>(null);
+  const controllerRef = useRef<AbortController | null>(null);
   const { mutate, reset, variables, isPending, error } = useMutation({
     async mutationFn(video: PhotoVideo) {
-      if (await adapters.photoLibrary.isInCloud(video.id)) setCloudVideoId(video.id);
-      return adapters.photoLibrary.getVideoUri(video.id);
+      controllerRef.current?.abort();
+      controllerRef.current = new AbortController();
+      const { signal } = controllerRef.current;
+      setDownloadFraction(null);
+      const isInCloud = await adapters.photoLibrary.isInCloud(video.id);
+      const onProgress = (fraction: number): void => {
+        if (isInCloud && !signal.aborted) setDownloadFraction(fraction);
+      };
+      onProgress(0);
+      return adapters.photoLibrary.getVideoUri(video.id, { onProgress, signal });
     },
   });
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   return {
     select: (video) =>
@@ -92,8 +103,11 @@ export function usePhotoSelection(): PhotoSelection {
       }),
     video: variables ?? null,
     isPending,
-    isDownloading: isPending && variables.id === cloudVideoId,
+    downloadFraction: isPending ? downloadFraction : null,
     failure: error && toFailure(error),
-    dismiss: reset,
+    cancel() {
+      reset();
+      controllerRef.current?.abort();
+    },
   };
 }

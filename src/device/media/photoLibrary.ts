@@ -1,8 +1,9 @@
 import * as MediaLibrary from 'expo-media-library';
 
-import { AppError } from '@/lib/appError';
 import type { PhotoAccess, PhotoLibrary } from '@/types/adapters/media';
 import type { SystemAdapters } from '@/types/adapters/system';
+
+import { exportVideo } from './videoExport';
 
 const IS_WRITE_ONLY = false;
 
@@ -30,10 +31,8 @@ export function createPhotoLibrary(platform: SystemAdapters['platform']): PhotoL
       }));
     },
     isInCloud: async (videoId) => platform === 'ios' && new MediaLibrary.Asset(videoId).getIsInCloud(),
-    getVideoUri: (videoId) =>
-      new MediaLibrary.Asset(videoId).getUri().catch((error: unknown) => {
-        throw new AppError('cloud_download_failed', `Video ${videoId} has no local file.`, { cause: error });
-      }),
+    getVideoUri: (videoId, options) =>
+      platform === 'ios' ? exportVideo(videoId, options) : new MediaLibrary.Asset(videoId).getUri(),
   };
 }
 

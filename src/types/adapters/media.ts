@@ -16,6 +16,12 @@ export interface PhotoVideo {
   thumbnailUri: string;
 }
 
+export interface VideoRequestOptions {
+  /** Reports a download from the cloud, from 0 to 1. */
+  onProgress(fraction: number): void;
+  signal: AbortSignal;
+}
+
 export interface PhotoLibrary {
   getAccess(): Promise<PhotoAccess>;
   requestAccess(): Promise<PhotoAccess>;
@@ -24,8 +30,8 @@ export interface PhotoLibrary {
   /** Lists videos, newest first. */
   listVideos(offset: number, limit: number): Promise<PhotoVideo[]>;
   isInCloud(videoId: string): Promise<boolean>;
-  /** Downloads the video first when it is only in the cloud. Throws `cloud_download_failed`. */
-  getVideoUri(videoId: string): Promise<string>;
+  /** Downloads a video that is only in the cloud. Throws `cloud_download_failed`, `not_enough_storage` or `cancelled`. */
+  getVideoUri(videoId: string, options: VideoRequestOptions): Promise<string>;
 }
 
 export type IncomingShare = { kind: 'text'; text: string } | { kind: 'file'; file: PickedFile };
