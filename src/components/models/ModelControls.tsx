@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useModelActions } from '@/hooks/useModels';
 import { SPACING } from '@/theme';
 import type { ModelState, Quality } from '@/types/model';
@@ -20,6 +21,7 @@ interface ModelControlsProps {
 export function ModelControls({ quality, model, isActive }: ModelControlsProps): ReactElement {
   const { t } = useTranslation('models');
   const actions = useModelActions();
+  const isNarrowWindow = useIsNarrowWindow();
   const name = t(`quality.${quality}`);
   const { status } = model;
 
@@ -46,7 +48,7 @@ export function ModelControls({ quality, model, isActive }: ModelControlsProps):
         <Button
           isCompact
           variant="secondary"
-          icon={status === 'absent' ? 'download-outline' : undefined}
+          icon={status === 'absent' && !isNarrowWindow ? 'download-outline' : undefined}
           label={t(downloadAction)}
           aria-label={t(`label.${downloadAction}`, { name })}
           onPress={() => actions.download(quality)}

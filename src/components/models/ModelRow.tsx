@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 import type { ModelState, Quality } from '@/types/model';
@@ -22,6 +22,7 @@ interface ModelRowProps {
 /** The controls move below the text when large text or a long translation leaves no room beside it. */
 export function ModelRow({ quality, model, isActive }: ModelRowProps): ReactElement {
   const { t } = useTranslation('models');
+  const { fontScale } = useWindowDimensions();
   const { status, bytes, receivedBytes, failure } = model;
   const name = t(`quality.${quality}`);
   const isIncomplete = status !== 'absent' && status !== 'installed';
@@ -29,7 +30,7 @@ export function ModelRow({ quality, model, isActive }: ModelRowProps): ReactElem
   return (
     <View role="group" aria-label={name} style={styles.container}>
       <View style={styles.row}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="caption" color="onSurfaceVariant" style={styles.description}>
             {isIncomplete ? t(`status.${status}`, sizes) : t(`description.${quality}`, sizes)}
@@ -46,6 +47,6 @@ export function ModelRow({ quality, model, isActive }: ModelRowProps): ReactElem
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingVertical: 10 },
   row: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+  texts: { flexGrow: 1, flexShrink: 1 },
   description: { fontVariant: ['tabular-nums'] },
 });
