@@ -7,6 +7,7 @@ import type { TimedText } from '@/types/item';
 
 import type { PreviewEnvironment } from '../previewEnvironment';
 
+const DEFAULT_WINDOW_SEC = 30;
 const DEFAULT_WINDOW_DELAY_MS = 150;
 const PLACEHOLDER_INTERVAL_MS = 10_000;
 const SAMPLE_NAMES = ['coral-reefs', 'supply-and-demand'];
@@ -14,7 +15,8 @@ const CUE_PATTERN = /^(\S+) --> (\S+)\n(.+)$/gm;
 
 /**
  * Reads these preview options:
- * - `transcriberDelayMs`: the duration of one 30 s window.
+ * - `transcriberWindowSec`: the audio in one window, 30 s by default. Read at launch.
+ * - `transcriberDelayMs`: the time that one window takes.
  * - `transcriberHoldAtSec`: blocks at that media position until the option changes.
  * - `transcriberFailAtSec`: throws `transcription_failed` at that media position.
  * - `transcriberFindsNoSpeech`: returns no segment.
@@ -59,7 +61,8 @@ export function createPreviewSpeechAdapters({ apiUrl, options }: PreviewEnvironm
   }
 
   const { recognizer, voiceDetector } = createFakeSpeechAdapters();
-  return { recognizer, voiceDetector, transcriber: createFakeTranscriber({ getSegments, recognizeWindow }) };
+  const windowMs = Number(options.getState().transcriberWindowSec ?? DEFAULT_WINDOW_SEC) * 1000;
+  return { recognizer, voiceDetector, transcriber: createFakeTranscriber({ getSegments, recognizeWindow, windowMs }) };
 }
 
 /** Returns null when the sample server cannot be reached. */

@@ -2,27 +2,29 @@ import { throwIfAborted } from '@/lib/appError';
 import { SAMPLE_RATE, type SpeechAdapters, type Transcriber } from '@/types/adapters/speech';
 import type { TimedText } from '@/types/item';
 
-const WINDOW_MS = 30_000;
+const DEFAULT_WINDOW_MS = 30_000;
 
 export interface FakeTranscriberOptions {
   getSegments(uri: string, durationSec: number): Promise<TimedText[]>;
   /** Stands for the recognition of one window. A test can block in it or throw from it. */
   recognizeWindow(windowStartMs: number): Promise<void>;
+  windowMs?: number;
 }
 
-/** Emits the given segments in 30 s windows, as the real transcriber does. */
+/** Emits the given segments window by window, as the real transcriber does. */
 export function createFakeTranscriber(options: FakeTranscriberOptions): Transcriber {
   return {
     async transcribe(uri, lang, { startSample, durationSec, getModel, onWindow, signal }) {
       const allSegments = await options.getSegments(uri, durationSec);
       const durationMs = durationSec * 1000;
+      const { windowMs = DEFAULT_WINDOW_MS } = options;
       const abortion = new Promise((resolve) => signal.addEventListener('abort', resolve));
-      for (let startMs = (startSample / SAMPLE_RATE) * 1000; startMs < durationMs; startMs += WINDOW_MS) {
+      for (let startMs = (startSample / SAMPLE_RATE) * 1000; startMs < durationMs; startMs += windowMs) {
         throwIfAborted(signal);
         getModel();
         await Promise.race([options.recognizeWindow(startMs), abortion]);
         throwIfAborted(signal);
-        const endMs = Math.min(startMs + WINDOW_MS, durationMs);
+        const endMs = Math.min(startMs + windowMs, durationMs);
         const segments = allSegments.filter((segment) => segment.startMs >= startMs && segment.startMs < endMs);
         await onWindow({ segments, resumeSample: (endMs / 1000) * SAMPLE_RATE, lang: lang ?? 'en' });
       }
