@@ -1,14 +1,18 @@
 package extractive
 
 import (
+	"cmp"
 	"math"
+	"slices"
 
 	"dogear/server/internal/generation/extractive/lexicon"
 )
 
 const (
 	// minimumQuizClarity excludes questions and sentences that cannot stand alone.
-	minimumQuizClarity = 0.16
+	minimumQuizClarity = 0.1
+	// maximumPromptSentenceCount bounds the time for a long transcript.
+	maximumPromptSentenceCount = 400
 	// A prompt keeps at least minimumClueCount topical words. More than maximumClueCount add nothing.
 	minimumClueCount = 2
 	maximumClueCount = 6
@@ -24,9 +28,10 @@ const (
 
 // Each factor multiplies the score of a blank that has the named property.
 const (
-	definedAnswerFactor   = 2.2
+	definedAnswerFactor   = 3
 	pervasiveAnswerFactor = 0.5
 	enumerationFactor     = 0.3
+	modifierAnswerFactor  = 0.4
 	embeddedAnswerFactor  = 0.1
 )
 
@@ -37,14 +42,11 @@ type blank struct {
 	score                     float64
 }
 
-// listBlanks returns the key terms and figures of all sentences that can stand alone as a prompt.
+// listBlanks returns the key terms and figures of the sentences that can stand alone as a prompt.
 func (document *document) listBlanks() []blank {
 	var blanks []blank
-	for sentenceIndex := range document.sentences {
+	for _, sentenceIndex := range document.listPromptSentences() {
 		sentence := &document.sentences[sentenceIndex]
-		if sentence.clarity < minimumQuizClarity {
-			continue
-		}
 		addBlank := func(start, end int, phrase *phrase, answerScore float64) {
 			if score := answerScore * sentence.scorePrompt(start, end); score > 0 {
 				blanks = append(blanks, blank{sentenceIndex: sentenceIndex, start: start, end: end, phrase: phrase, score: score})
@@ -62,10 +64,28 @@ func (document *document) listBlanks() []blank {
 	return blanks
 }
 
+// listPromptSentences returns the indexes of the clearest sentences.
+func (document *document) listPromptSentences() []int {
+	var indexes []int
+	for index := range document.sentences {
+		if document.sentences[index].clarity >= minimumQuizClarity {
+			indexes = append(indexes, index)
+		}
+	}
+	slices.SortFunc(indexes, func(left, right int) int {
+		return cmp.Compare(document.sentences[right].clarity, document.sentences[left].clarity)
+	})
+	return indexes[:min(len(indexes), maximumPromptSentenceCount)]
+}
+
 // scoreAnswer favours a phrase that recurs, is not in every other sentence, and is defined here.
 func (occurrence phraseOccurrence) scoreAnswer() float64 {
 	frequency := float64(min(len(occurrence.sentenceIndexes), maximumAnswerFrequency))
-	score := occurrence.specificity * math.Log(2+frequency) * min(fullEvidence, minimumAnswerEvidence+occurrence.evidence)
+	specificity := occurrence.specificity
+	if occurrence.isName {
+		specificity = max(specificity, maximumWordSpecificity)
+	}
+	score := specificity * specificity * math.Log(1+frequency) * min(fullEvidence, minimumAnswerEvidence+occurrence.evidence)
 	if !occurrence.isDelimited {
 		score *= embeddedAnswerFactor
 	}
@@ -100,6 +120,10 @@ func (sentence *sentence) scorePrompt(start, end int) float64 {
 		min(1, preferredPromptWordCount/sentence.wordCount)
 	if isInEnumeration(tokens, start, end) {
 		score *= enumerationFactor
+	}
+	// Inside a sentence, a content word after the blank is often the head of its noun phrase, as in "_____ principle".
+	if next := getToken(tokens, end); start > 0 && !next.Is(lexicon.Stop|lexicon.Punctuation|lexicon.NonNoun) && !tokens[start].Is(lexicon.Number) {
+		score *= modifierAnswerFactor
 	}
 	return score
 }

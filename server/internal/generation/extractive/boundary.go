@@ -10,12 +10,13 @@ const (
 	insideWordPoints     = -2
 
 	afterFullStopPoints   = 3
-	afterStopWordPoints   = -0.5
+	afterCommaPoints      = -0.5
 	afterIncompletePoints = -5
 
 	beforeCapitalPoints      = 3
+	beforeMarkedClausePoints = 3
 	beforeClausePoints       = 2
-	beforeMarkerPoints       = 1
+	beforeMarkerPoints       = 1.8
 	beforeConjunctionPoints  = 0.6
 	beforeDeterminerPoints   = 0.3
 	beforeContinuationPoints = -1.5
@@ -31,6 +32,10 @@ const (
 // incompleteClasses holds the words that cannot end a sentence.
 const incompleteClasses = lexicon.Determiner | lexicon.Preposition | lexicon.Conjunction | lexicon.Subordinator |
 	lexicon.Preverb | lexicon.Auxiliary | lexicon.Opener | lexicon.Interrogative
+
+// clauseStartClasses holds the words that start a clause when they follow a discourse marker, as in "so if".
+const clauseStartClasses = lexicon.Opener | lexicon.Subordinator | lexicon.Interrogative | lexicon.Anaphor |
+	lexicon.Personal | lexicon.Participant
 
 // scoreBoundary adds up the evidence from timing, capitalization and word classes that tokens[index] starts a sentence.
 func (splitter runOnSplitter) scoreBoundary(tokens []lexicon.Token, index int) float64 {
@@ -52,11 +57,9 @@ func scoreSentenceEnd(last lexicon.Token) float64 {
 	case last.Text == ".":
 		return afterFullStopPoints
 	case isComma(last):
-		return afterStopWordPoints
+		return afterCommaPoints
 	case last.Is(incompleteClasses):
 		return afterIncompletePoints
-	case last.Is(lexicon.Stop):
-		return afterStopWordPoints
 	default:
 		return 0
 	}
@@ -66,13 +69,15 @@ func scoreSentenceStart(tokens []lexicon.Token) float64 {
 	switch first := tokens[0]; {
 	case isCapitalizedFunctionWord(first):
 		return beforeCapitalPoints
+	case first.Is(lexicon.Opener) && (startsClause(tokens) || getToken(tokens, 1).Is(clauseStartClasses)):
+		return beforeMarkedClausePoints
 	case startsClause(tokens):
 		return beforeClausePoints
-	case first.Is(lexicon.Auxiliary | lexicon.Preposition | lexicon.Postposition):
+	case first.Is(lexicon.Auxiliary | lexicon.Preposition | lexicon.Postposition | lexicon.Infinitive | lexicon.Additive):
 		return beforeContinuationPoints
-	case first.Is(lexicon.Conjunction):
+	case first.Is(lexicon.Conjunction | lexicon.Subordinator):
 		return beforeConjunctionPoints
-	case first.Is(lexicon.Opener | lexicon.Subordinator):
+	case first.Is(lexicon.Opener):
 		return beforeMarkerPoints
 	case first.Is(lexicon.Determiner):
 		return beforeDeterminerPoints

@@ -68,7 +68,7 @@ func (document *document) answerWithChapter(chapter chapter) generation.Answer {
 
 func (document *document) answerWithOverview() generation.Answer {
 	sentenceIndexes := document.selectOverview()
-	return document.newAnswer(document.formatOverview(sentenceIndexes), sentenceIndexes)
+	return document.newAnswer(document.formatSentences(sentenceIndexes...), sentenceIndexes)
 }
 
 func (document *document) answerWithMatches(matches []match) generation.Answer {
@@ -108,9 +108,12 @@ func (document *document) listQuotedSentences(bestIndex int) []int {
 // continuesStatement reports whether a sentence answers, completes or elaborates the one before it.
 func (document *document) continuesStatement(sentenceIndex int) bool {
 	previous, sentence := &document.sentences[sentenceIndex-1], &document.sentences[sentenceIndex]
-	refersBack := sentence.hasClass(lexicon.Anaphor|lexicon.Additive) && !sentence.hasClass(lexicon.Subordinator)
+	refersBack := sentence.tokens[0].Is(lexicon.Anaphor)
 	isLinked := previous.isQuestion() || previous.wordCount < minimumClearWordCount || refersBack ||
-		sharesTerm(previous.tokens, sentence.tokens)
+		slices.ContainsFunc(sentence.termIDs, func(termID int) bool {
+			term := document.terms[termID]
+			return term.isTopical && !document.isPervasiveTerm(term) && slices.Contains(previous.termIDs, termID)
+		})
 	return isLinked && !sentence.hasClass(lexicon.Announcement)
 }
 

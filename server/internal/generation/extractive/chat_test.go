@@ -29,6 +29,43 @@ func TestAnswerQuotesAndCitesTheBestSentence(t *testing.T) {
 	}
 }
 
+func TestSynonymFindsTheAnswer(t *testing.T) {
+	source := newSource("en", "Lava cools into basalt.", "Falling ash damages the crops.", "Glaciers carve valleys.")
+
+	assert.Equal(t, []int{1}, askQuestions(t, source, "What does harm?").SegmentIndexes)
+}
+
+func TestMisspelledTermFindsTheAnswer(t *testing.T) {
+	assert.Contains(t, askQuestions(t, newLecture(t), "What is groundwatter?").Text, "groundwater")
+}
+
+func TestOneEditIsRecognized(t *testing.T) {
+	for text, isExpected := range map[string]bool{
+		"caldera": true, "calder": true, "calldera": true, "caldira": true, "caldrea": true, "kaldera": false, "colderra": false,
+	} {
+		assert.Equal(t, isExpected, isWithinOneEdit(text, "caldera"), text)
+	}
+}
+
+func TestFactualQuestionGetsTheSentenceThatStatesTheFact(t *testing.T) {
+	source := newSource("en",
+		"The first eruption came in 1883.", "A second eruption followed in 1927.", "Every eruption since has been small.")
+
+	assert.Equal(t, 0, askQuestions(t, source, "When was the first eruption?").SegmentIndexes[0])
+}
+
+func TestFunctionWordsSeparateSimilarStatements(t *testing.T) {
+	source := newSource("en", "Rock above groundwater stays dry.", "Rock below groundwater stays wet.")
+
+	assert.Equal(t, 0, askQuestions(t, source, "How is rock above groundwater?").SegmentIndexes[0])
+}
+
+func TestSubjectOfTheRecordingDoesNotCoverAnAbsentDetail(t *testing.T) {
+	source := newSource("en", readLectureLines(t)[16:29]...)
+
+	assert.False(t, askQuestions(t, source, "Do penguins live on glacier ice?").IsCovered)
+}
+
 func TestAbsentTopicIsNotCovered(t *testing.T) {
 	for _, question := range []string{
 		"What is quantum computing?",

@@ -2,6 +2,7 @@ package extractive
 
 import (
 	"math"
+	"strings"
 
 	"dogear/server/internal/generation/extractive/lexicon"
 )
@@ -15,7 +16,7 @@ const (
 
 // These factors apply once for each occurrence.
 const (
-	restartFactor  = 0.6
+	restartFactor  = 0.45
 	additiveFactor = 0.7
 	deicticFactor  = 0.72
 	// namedReferentWeight counts "these algae" as less than a bare "these", since the noun says what is meant.
@@ -24,11 +25,23 @@ const (
 
 // These factors apply once for each occurrence in densityWordCount words, so that they do not favour short sentences.
 const (
-	personalFactor    = 0.75
-	participantFactor = 0.92
-	disfluencyFactor  = 0.985
-	densityWordCount  = 18
+	personalFactor   = 0.6
+	repairFactor     = 0.82
+	disfluencyFactor = 0.95
+	densityWordCount = 22
 )
+
+// conversationFactors holds the word classes that mark talk rather than a statement. They also apply by density.
+var conversationFactors = []struct {
+	class  lexicon.Class
+	factor float64
+}{
+	{lexicon.Personal, personalFactor},
+	{lexicon.Transition | lexicon.Announcement, 0.75},
+	{lexicon.Parenthetical, 0.8},
+	{lexicon.Anaphor, 0.96},
+	{lexicon.Participant, 0.92},
+}
 
 // A sentence reads best within these limits.
 const (
@@ -36,6 +49,9 @@ const (
 	maximumClearWordCount = 36
 	maximumCommaCount     = 3
 )
+
+// repairTokenCount is the distance within which a repeated word pair counts as a repair.
+const repairTokenCount = 12
 
 // anaphorFactors is indexed by the number of topical words before the first anaphor.
 var anaphorFactors = []float64{0.25, 0.7, 0.85}
@@ -50,9 +66,13 @@ func (sentence *sentence) estimateClarity() float64 {
 		math.Pow(restartFactor, countRestarts(tokens)) *
 		math.Pow(additiveFactor, countExpressions(tokens, lexicon.Additive)) *
 		math.Pow(deicticFactor, countUnresolvedDeictics(tokens)) *
-		math.Pow(personalFactor, density*countExpressions(tokens, lexicon.Personal)) *
-		math.Pow(participantFactor, density*countExpressions(tokens, lexicon.Participant)) *
+		math.Pow(repairFactor, density*countRepeatedPairs(tokens)) *
 		math.Pow(disfluencyFactor, density*float64(sentence.disfluencyCount))
+	for _, penalty := range conversationFactors {
+		if sentence.hasClass(penalty.class) {
+			clarity *= math.Pow(penalty.factor, density*countExpressions(tokens, penalty.class))
+		}
+	}
 	if sentence.isQuestion() {
 		clarity *= questionFactor
 	}
@@ -101,17 +121,61 @@ func countUnresolvedDeictics(tokens []lexicon.Token) float64 {
 // countRestarts counts the signs that the speaker abandoned a phrase or was interrupted.
 func countRestarts(tokens []lexicon.Token) float64 {
 	count := 0.0
-	for index, token := range tokens {
-		previous, next := getToken(tokens, index-1), getToken(tokens, index+1)
-		isStrayLetter := len(token.Text) == 1 && !token.Is(lexicon.Stop|lexicon.Number|lexicon.Punctuation) &&
-			(index == 0 || token.Is(lexicon.Common) && next.HasSpaceBefore)
-		isArticleWithoutNoun := token.Class&^lexicon.Capitalized == lexicon.Determiner|lexicon.Stop &&
-			next.Is(lexicon.Preverb|lexicon.Preposition|lexicon.Auxiliary) && !next.Is(lexicon.Unspaced)
-		isInnerSentenceStart := token.Is(lexicon.Opener|lexicon.Anaphor|lexicon.Determiner|lexicon.Participant) &&
-			isCapitalizedFunctionWord(token) && !previous.Is(lexicon.Punctuation|lexicon.Capitalized) && !next.Is(lexicon.Capitalized)
-		isInnerFullStop := token.Text == "." && next.HasSpaceBefore && !previous.Is(lexicon.Abbreviation)
-		if isStrayLetter || isArticleWithoutNoun || isInnerSentenceStart || isInnerFullStop {
+	for index := range tokens {
+		previous, token, next := getToken(tokens, index-1), tokens[index], getToken(tokens, index+1)
+		if isWordFragment(previous, token, next) || isAbandonedPhrase(token, next) || isInnerSentenceBoundary(previous, token, next) {
 			count++
+		}
+	}
+	return count
+}
+
+// isWordFragment matches a stray letter and the first of two identical words.
+func isWordFragment(previous, token, next lexicon.Token) bool {
+	if token.Is(lexicon.Number | lexicon.Punctuation | lexicon.Unspaced | lexicon.Repeatable) {
+		return false
+	}
+	isStrayLetter := len(token.Text) == 1 && !token.Is(lexicon.Stop) && (previous.Text == "" || token.Is(lexicon.Common) && next.HasSpaceBefore)
+	isStutter := token.Is(lexicon.Stop) && strings.HasPrefix(next.Word, token.Word+"'")
+	return isStrayLetter || isStutter || token.Word == next.Word && !token.Is(lexicon.Capitalized)
+}
+
+// isAbandonedPhrase matches an article or preposition whose noun is missing, as in "the if" and "with, we".
+func isAbandonedPhrase(token, next lexicon.Token) bool {
+	if next.Is(lexicon.Unspaced) {
+		return false
+	}
+	switch token.Class &^ (lexicon.Capitalized | lexicon.Stop | lexicon.Linker) {
+	case lexicon.Determiner:
+		return isComma(next) || next.Is(lexicon.Preverb|lexicon.Preposition|lexicon.Auxiliary|lexicon.Subordinator|lexicon.Conjunction|lexicon.Interrogative)
+	case lexicon.Preposition:
+		return isComma(next) || next.Is(lexicon.Auxiliary)
+	default:
+		return false
+	}
+}
+
+// isInnerSentenceBoundary matches a full stop or a capitalized function word inside a sentence.
+func isInnerSentenceBoundary(previous, token, next lexicon.Token) bool {
+	if token.Text == "." {
+		return next.HasSpaceBefore && !previous.Is(lexicon.Abbreviation)
+	}
+	return token.Is(lexicon.Opener|lexicon.Anaphor|lexicon.Determiner|lexicon.Participant) && isCapitalizedFunctionWord(token) &&
+		!previous.Is(lexicon.Punctuation|lexicon.Capitalized) && !next.Is(lexicon.Capitalized)
+}
+
+// countRepeatedPairs counts the word pairs that occur again, as they do when a speaker rephrases.
+func countRepeatedPairs(tokens []lexicon.Token) float64 {
+	count := 0.0
+	for index := 1; index < len(tokens); index++ {
+		if tokens[index].Is(lexicon.Punctuation | lexicon.Unspaced) {
+			continue
+		}
+		for earlier := max(1, index-repairTokenCount); earlier < index; earlier++ {
+			if tokens[earlier].Word == tokens[index].Word && tokens[earlier-1].Word == tokens[index-1].Word {
+				count++
+				break
+			}
 		}
 	}
 	return count
@@ -140,7 +204,7 @@ func isMainClause(tokens []lexicon.Token) bool {
 		}
 		hasVerb = hasVerb || token.Is(lexicon.Auxiliary|lexicon.Preverb|lexicon.Postposition|lexicon.UsuallyNonNoun)
 	}
-	const dependentClasses = lexicon.Subordinator | lexicon.Preposition | lexicon.Auxiliary | lexicon.Interrogative
-	isDependent := commaCount == 0 && tokens[0].Is(dependentClasses)
+	// A sentence that starts with "is" or "what" is a question without its mark, or a cleft that speakers rarely finish.
+	isDependent := tokens[0].Is(lexicon.Auxiliary|lexicon.Interrogative) || (commaCount == 0 && tokens[0].Is(lexicon.Subordinator|lexicon.Preposition|lexicon.Infinitive))
 	return hasVerb && !isDependent && commaCount <= maximumCommaCount
 }

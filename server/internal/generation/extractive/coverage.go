@@ -1,8 +1,6 @@
 package extractive
 
-import (
-	"slices"
-)
+import "slices"
 
 const (
 	// minimumCoverage is just above one half, so that one of two topical words is not enough.
@@ -19,11 +17,12 @@ const (
 
 // The weight of each part of a query. A topical term weighs 1.
 const (
-	commonTermWeight    = 0.1
-	generalTermWeight   = 0.4
-	missingNameWeight   = 1.3
-	bigramWeight        = 0.5
-	foundBigramEvidence = 1
+	commonTermWeight         = 0.1
+	generalTermWeight        = 0.3
+	pervasiveQueryTermWeight = 0.4
+	missingNameWeight        = 1.3
+	bigramWeight             = 0.5
+	foundBigramEvidence      = 1
 )
 
 // isCovered reports whether the text around one of matches holds enough of the query's terms to address it.
@@ -41,14 +40,15 @@ func (document *document) measureCoverage(query query, match match) float64 {
 	for _, term := range query.terms {
 		weight := term.getCoverageWeight()
 		totalWeight += weight
-		if term.occursIn(start, end) {
+		switch {
+		case term.occursBetween(start, end):
 			foundWeight += weight
-		} else if len(term.sentenceIndexes) > 0 {
+		case len(term.sentenceIndexes) > 0:
 			foundWeight += distantTermShare * weight
 		}
 	}
 	for _, bigram := range query.bigrams {
-		if bigram.isTopical {
+		if bigram.isTopical && !bigram.isPervasive {
 			totalWeight += bigramWeight
 			foundWeight += foundBigramEvidence
 		}
@@ -60,6 +60,8 @@ func (term queryTerm) getCoverageWeight() float64 {
 	switch {
 	case !term.isTopical:
 		return commonTermWeight
+	case term.isPervasive:
+		return pervasiveQueryTermWeight
 	case term.isGeneral:
 		return generalTermWeight
 	case term.isName && len(term.sentenceIndexes) == 0:
@@ -76,12 +78,17 @@ func (query query) isContainedInSentence() bool {
 		return false
 	}
 	return slices.ContainsFunc(terms[0].sentenceIndexes, func(index int) bool {
-		return !slices.ContainsFunc(terms, func(term queryTerm) bool { return !term.occursIn(index, index+1) })
+		return !slices.ContainsFunc(terms, func(term queryTerm) bool { return !term.occursBetween(index, index+1) })
 	})
 }
 
-// occursIn reports whether the term occurs in a sentence from start up to, but excluding, end.
-func (term queryTerm) occursIn(start, end int) bool {
-	index, _ := slices.BinarySearch(term.sentenceIndexes, start)
-	return index < len(term.sentenceIndexes) && term.sentenceIndexes[index] < end
+// occursBetween reports whether the term or a synonym occurs in a sentence from start up to, but excluding, end.
+func (term queryTerm) occursBetween(start, end int) bool {
+	return containsIndexBetween(term.sentenceIndexes, start, end) || containsIndexBetween(term.synonymIndexes, start, end)
+}
+
+// containsIndexBetween reports whether sortedIndexes has an element from start up to, but excluding, end.
+func containsIndexBetween(sortedIndexes []int, start, end int) bool {
+	position, _ := slices.BinarySearch(sortedIndexes, start)
+	return position < len(sortedIndexes) && sortedIndexes[position] < end
 }

@@ -12,11 +12,12 @@ import (
 // The points that a candidate distractor gains for resembling the answer.
 const (
 	sameNameKindPoints        = 4
+	sameAcronymKindPoints     = 1.5
 	samePluralityPoints       = 2
-	nounPhrasePoints          = 2
+	nounPhrasePoints          = 4
 	samePreviousPoints        = 1.5
 	specificityPoints         = 1.5
-	bothDefinedPoints         = 1
+	bothDefinedPoints         = 1.5
 	randomPoints              = 0.5
 	recurrencePoints          = 0.3
 	sharedSuffixPoints        = 0.3
@@ -28,7 +29,11 @@ const (
 
 // The points that a candidate loses for being a possible second answer.
 const (
-	pervasivePoints = -2
+	pervasivePoints = -3
+	// proximityPoints applies in full to a candidate that the speaker uses next to the prompt, where it is likely to be
+	// a synonym of the answer, and not at all from proximityWordCount words.
+	proximityPoints    = -2
+	proximityWordCount = 200
 	// associationPoints applies to the similarity, above harmlessSimilarity, between the prompt and a sentence that
 	// holds the candidate.
 	associationPoints  = -4
@@ -41,16 +46,15 @@ func (builder *quizBuilder) listPhraseDistractors(blank blank) []string {
 	tokens := builder.sentences[blank.sentenceIndex].tokens
 	previous := getToken(tokens, blank.start-1)
 	similarities := builder.measureSimilarities(blank.sentenceIndex)
-	ranked := make([]rankedPhrase, 0, len(builder.phrases))
-	for _, candidate := range builder.phrases {
-		if candidate.evidence == 0 {
-			continue
-		}
-		association := 0.0
+	ranked := make([]rankedPhrase, 0, len(builder.candidates))
+	for _, candidate := range builder.candidates {
+		association, proximity := 0.0, 0.0
 		for _, sentenceIndex := range candidate.sentenceIndexes {
 			association = max(association, similarities[sentenceIndex]-harmlessSimilarity)
+			distance := math.Abs(builder.sentences[sentenceIndex].wordOffset - builder.sentences[blank.sentenceIndex].wordOffset)
+			proximity = max(proximity, 1-distance/proximityWordCount)
 		}
-		score := measureResemblance(blank.phrase, candidate, previous) + associationPoints*association +
+		score := measureResemblance(blank.phrase, candidate, previous) + associationPoints*association + proximityPoints*proximity +
 			earlierUsePoints*builder.distractorUseCounts[candidate] + randomPoints*builder.random.Float64()
 		if candidate.isPervasive {
 			score += pervasivePoints
@@ -58,8 +62,10 @@ func (builder *quizBuilder) listPhraseDistractors(blank blank) []string {
 		ranked = append(ranked, rankedPhrase{phrase: candidate, score: score})
 	}
 	sortPhrases(ranked)
+	synonyms := builder.lexicon.ListSynonyms(tokens[blank.end-1].Term)
 	distractors := selectDistinctPhrases(ranked, distractorCount, func(candidate *phrase) bool {
-		return agreesWithArticle(previous, candidate) && !candidate.isRelated(blank.phrase) && !sharesTerm(candidate.tokens, tokens)
+		return agreesWithArticle(previous, candidate) && !candidate.isRelated(blank.phrase) && !sharesTerm(candidate.tokens, tokens) &&
+			!slices.ContainsFunc(synonyms, func(synonym string) bool { return containsTerm(candidate.tokens, synonym) })
 	})
 	for _, distractor := range distractors {
 		builder.distractorUseCounts[distractor.phrase]++
@@ -76,6 +82,9 @@ func measureResemblance(answer, candidate *phrase, previous lexicon.Token) float
 		sharedSuffixPoints*float64(min(maximumSuffixLength, countSharedSuffixCharacters(answer.lastWord, candidate.lastWord)))
 	if candidate.isName == answer.isName {
 		score += sameNameKindPoints
+	}
+	if answer.isName && isAcronym(answer.tokens[0]) == isAcronym(candidate.tokens[0]) {
+		score += sameAcronymKindPoints
 	}
 	if !answer.isName && isPluralForm(answer.lastWord) == isPluralForm(candidate.lastWord) {
 		score += samePluralityPoints

@@ -9,8 +9,10 @@ import (
 
 const (
 	titleTermFactor = 1.2
-	// A term is pervasive when it occurs in more than one of pervasiveTermInterval sentences.
+	// A term is pervasive when it occurs in more than one of pervasiveTermInterval sentences, and at least
+	// minimumPervasiveCount times.
 	pervasiveTermInterval = 6
+	minimumPervasiveCount = 5
 	wordsPerMinute        = 140
 )
 
@@ -28,6 +30,7 @@ type document struct {
 
 // term holds the statistics of one stem or character bigram.
 type term struct {
+	text string
 	// sentenceIndexes has one entry for each occurrence, in ascending order.
 	sentenceIndexes []int
 	isTopical       bool
@@ -50,7 +53,7 @@ func newDocument(source transcript.Transcript) *document {
 	return document
 }
 
-// indexTerms builds the inverted index, and fills each sentence's termIDs and wordOffset.
+// indexTerms builds the inverted index, and fills each sentence's termIDs, classes and wordOffset.
 func (document *document) indexTerms() {
 	for sentenceIndex := range document.sentences {
 		sentence := &document.sentences[sentenceIndex]
@@ -58,6 +61,7 @@ func (document *document) indexTerms() {
 		document.wordCount += sentence.wordCount
 		sentence.termIDs = make([]int, 0, len(sentence.tokens)/2)
 		for _, token := range sentence.tokens {
+			sentence.classes |= token.Class
 			if token.Term == "" {
 				continue
 			}
@@ -65,7 +69,7 @@ func (document *document) indexTerms() {
 			if !isFound {
 				termID = len(document.terms)
 				document.termIDs[token.Term] = termID
-				document.terms = append(document.terms, term{})
+				document.terms = append(document.terms, term{text: token.Term})
 			}
 			term := &document.terms[termID]
 			term.sentenceIndexes = append(term.sentenceIndexes, sentenceIndex)
@@ -103,7 +107,8 @@ func (document *document) findTerm(text string) term {
 }
 
 func (document *document) isPervasiveTerm(term term) bool {
-	return pervasiveTermInterval*len(term.sentenceIndexes) > len(document.sentences)
+	count := len(term.sentenceIndexes)
+	return count >= minimumPervasiveCount && pervasiveTermInterval*count > len(document.sentences)
 }
 
 // getSpokenMinutes estimates the recording's length from its words, so that silence and music do not count.

@@ -8,14 +8,19 @@ import (
 	"context"
 	"hash/maphash"
 	"sync"
+	"time"
 
 	lru "github.com/hashicorp/golang-lru/v2"
 
 	"dogear/server/internal/generation"
 )
 
-// cachedDocumentCount bounds the cache. The document of a 4 h transcript takes about 8 MB.
-const cachedDocumentCount = 24
+const (
+	// cachedDocumentCount bounds the cache. The document of a 4 h transcript takes about 8 MB.
+	cachedDocumentCount = 24
+	// cacheTTL bounds how long the transcript of a deleted item stays in memory.
+	cacheTTL = 15 * time.Minute
+)
 
 // Engine is safe for concurrent use.
 type Engine struct {
@@ -85,13 +90,14 @@ func (engine *Engine) FindChapters(source generation.Source) []generation.Chapte
 // getDocument analyzes source at most once while it is cached, also when requests for it arrive together.
 func (engine *Engine) getDocument(source generation.Source) *document {
 	key := documentKey{itemID: source.ItemID, version: source.Version, contentHash: engine.hashContent(source)}
-	loadDocument, isCached := engine.documents.Get(key)
-	if !isCached {
-		loadDocument = sync.OnceValue(func() *document { return newDocument(source.Transcript) })
-		if concurrentLoad, isFound, _ := engine.documents.PeekOrAdd(key, loadDocument); isFound {
-			loadDocument = concurrentLoad
-		}
+	if loadCached, isCached := engine.documents.Get(key); isCached {
+		return loadCached()
 	}
+	loadDocument := sync.OnceValue(func() *document { return newDocument(source.Transcript) })
+	if loadConcurrent, isFound, _ := engine.documents.PeekOrAdd(key, loadDocument); isFound {
+		return loadConcurrent()
+	}
+	time.AfterFunc(cacheTTL, func() { engine.documents.Remove(key) })
 	return loadDocument()
 }
 

@@ -4,6 +4,8 @@ import (
 	"strconv"
 	"sync"
 	"testing"
+	"testing/synctest"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -36,6 +38,18 @@ func TestCacheIsBounded(t *testing.T) {
 	}
 
 	assert.Equal(t, cachedDocumentCount, engine.documents.Len())
+}
+
+func TestCachedTranscriptExpires(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		engine := NewEngine()
+		engine.getDocument(newLecture(t))
+
+		time.Sleep(cacheTTL) // The clock of synctest advances at once.
+		synctest.Wait()
+
+		assert.Zero(t, engine.documents.Len())
+	})
 }
 
 func TestConcurrentRequestsGiveTheSameResults(t *testing.T) {

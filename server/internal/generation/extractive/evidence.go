@@ -58,6 +58,9 @@ func (table usageTable) weighOccurrence(span phraseSpan) (evidence float64, isDe
 		return 0, false
 	case isMultiword && table.isEnglish && span.isEnglishClause():
 		return clauseEvidence, false
+	case table.isEnglish && strings.HasSuffix(last.Word, "ing") && !next.Is(lexicon.Stop|lexicon.Punctuation):
+		// A participle before a content word is a modifier, as in "the rising cost".
+		return 0, false
 	case isMultiword:
 		return table.weighMultiwordSpan(span), true
 	case first.Is(lexicon.Unspaced) && span.end-span.start > maximumUnspacedWordLength:
@@ -114,12 +117,12 @@ func (span phraseSpan) isDefinition() bool {
 	complement := getToken(span.tokens, span.end+1)
 	isDefiningComplement := complement.Is(lexicon.Determiner) ||
 		(complement.Is(lexicon.Copula) && !complement.Is(lexicon.Unspaced)) ||
-		(span.start == 0 && complement.IsTopical() && !complement.Is(lexicon.NonNoun))
+		(span.start == 0 && (complement.IsTopical() || isJoiner(span.tokens, span.end+2)) && !complement.Is(lexicon.NonNoun))
 	return isSubject && span.getNext().Is(lexicon.Copula) && isDefiningComplement
 }
 
-// isPluralForm recognizes the plural "-s" of English and the western Romance languages.
+// isPluralForm recognizes the plural "-s" of English and the western Romance languages, and the Latin "-ae".
 func isPluralForm(word string) bool {
-	return strings.HasSuffix(word, "s") &&
+	return strings.HasSuffix(word, "ae") || strings.HasSuffix(word, "s") &&
 		!strings.HasSuffix(word, "ss") && !strings.HasSuffix(word, "is") && !strings.HasSuffix(word, "us")
 }

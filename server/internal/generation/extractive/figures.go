@@ -11,7 +11,7 @@ import (
 
 // The value of a figure as a quiz answer, on the scale of scoreAnswer.
 const (
-	exactFigureScore = 2.85
+	exactFigureScore = 3.4
 	smallCountScore  = 1.5
 )
 

@@ -69,7 +69,7 @@ func (document *document) answerFollowUp(message query, subject string, history 
 		// The new terms are the question, so a sentence must hold one of them.
 		candidates = slices.DeleteFunc(candidates, func(candidate match) bool {
 			return !slices.ContainsFunc(message.terms, func(term queryTerm) bool {
-				return term.isTopical && term.occursIn(candidate.bestIndex, candidate.bestIndex+1)
+				return term.isTopical && term.occursBetween(candidate.bestIndex, candidate.bestIndex+1)
 			})
 		})
 	} else if message.hasClass(lexicon.Continuation | lexicon.Reason) {

@@ -8,18 +8,14 @@ import (
 )
 
 const (
-	// centralSentenceCount is the number of central sentences in an overview, if they fit in maximumOverviewWordCount.
-	centralSentenceCount     = 2
-	maximumOverviewWordCount = 55
-	// A recording of fewer than shortRecordingSentenceCount sentences gets one central sentence.
+	// An overview has a second sentence when both fit in maximumOverviewWordCount.
+	maximumOverviewWordCount = 45
+	// A recording of fewer than shortRecordingSentenceCount sentences gets no second central sentence.
 	shortRecordingSentenceCount = 20
-	titleDefinitionFactor       = 1.5
-	// Speakers state the subject in the first edgeShare of a recording, and sum it up in the last.
-	edgeShare  = 0.1
-	edgeFactor = 1.25
-
-	minimumTopicCount = 3
-	maximumTopicCount = 5
+	titleCentralityFactor       = 2
+	// Speakers state the subject early, so a score gains up to leadBonus in the first leadShare of a recording.
+	leadShare = 0.3
+	leadBonus = 0.6
 
 	// An introduction lies within both limits.
 	maximumIntroductionWordOffset = 500
@@ -29,52 +25,50 @@ const (
 	subjectInterval     = 20
 )
 
-// selectOverview returns the index of the speaker's introduction, where there is one, and then those of the sentences
-// nearest to the centroid of the whole recording.
+// selectOverview returns the indexes of one or two sentences: the speaker's introduction, where there is one, and
+// those nearest to the centroid of the whole recording.
 func (document *document) selectOverview() []int {
 	scores := make([]float64, len(document.sentences))
 	for index := range document.sentences {
 		scores[index] = document.scoreOverviewSentence(&document.sentences[index])
 	}
-	var introduction []int
-	if index, isFound := document.findIntroduction(); isFound && len(scores) > 1 {
-		introduction, scores[index] = []int{index}, 0
+	firstIndex, hasIntroduction := document.findIntroduction()
+	if !hasIntroduction {
+		firstIndex = slices.Index(scores, slices.Max(scores))
 	}
-	indexes := slices.Concat(introduction, document.selectSentences(scores, centralSentenceCount))
-	wordCount := 0.0
-	for _, index := range indexes {
-		wordCount += document.sentences[index].wordCount
+	document.discountRedundancy(scores, firstIndex, maximumKeyPointCount)
+	for index := range scores {
+		if document.sentences[firstIndex].wordCount+document.sentences[index].wordCount > maximumOverviewWordCount {
+			scores[index] = 0
+		}
 	}
-	if len(scores) < shortRecordingSentenceCount || (len(introduction) > 0 && wordCount > maximumOverviewWordCount) {
-		return slices.Concat(introduction, document.selectSentences(scores, 1))
+	if !hasIntroduction && len(scores) < shortRecordingSentenceCount {
+		return []int{firstIndex}
 	}
-	return indexes
+	return append([]int{firstIndex}, document.selectSentences(scores, 1)...)
 }
 
 func (document *document) scoreOverviewSentence(sentence *sentence) float64 {
 	score := sentence.clarity * document.measureCentrality(sentence)
-	if slices.ContainsFunc(sentence.phrases, document.definesTitlePhrase) {
-		score *= titleDefinitionFactor
+	if index := slices.IndexFunc(sentence.phrases, phraseOccurrence.isDefinedSubject); index >= 0 {
+		// A definition of the title's words is likely to state the subject.
+		isInTitle := func(token lexicon.Token) bool { return document.findTerm(token.Term).isInTitle }
+		score *= 1 + float64(countMatches(sentence.phrases[index].tokens, isInTitle))
 	}
-	if position := sentence.wordOffset / document.wordCount; position < edgeShare || position > 1-edgeShare {
-		score *= edgeFactor
-	}
-	return score
+	return score * (1 + leadBonus*max(0, 1-sentence.wordOffset/document.wordCount/leadShare))
 }
 
 func (document *document) measureCentrality(sentence *sentence) float64 {
 	centrality := minimumSalience
 	for _, termID := range sentence.listDistinctTerms() {
-		salience := document.terms[termID].salience
-		centrality += salience * salience
+		term := document.terms[termID]
+		weight := term.salience * term.salience
+		if term.isInTitle {
+			weight *= titleCentralityFactor
+		}
+		centrality += weight
 	}
 	return centrality / math.Sqrt(sentence.wordCount)
-}
-
-func (document *document) definesTitlePhrase(occurrence phraseOccurrence) bool {
-	return occurrence.isDefinedSubject() && !slices.ContainsFunc(occurrence.tokens, func(token lexicon.Token) bool {
-		return token.Term != "" && !document.findTerm(token.Term).isInTitle
-	})
 }
 
 // findIntroduction returns the early sentence that best announces the subject, such as "Today we look at volcanoes".
@@ -86,7 +80,7 @@ func (document *document) findIntroduction() (sentenceIndex int, isFound bool) {
 			break
 		}
 		isReadable := sentence.wordCount <= maximumClearWordCount && sentence.boundaryConfidence >= unmarkedEndConfidence &&
-			!isIncomplete(sentence.tokens)
+			!isIncomplete(sentence.tokens) && countRestarts(sentence.tokens) == 0 && !sentence.tokens[0].Is(lexicon.Auxiliary)
 		if !isReadable || !sentence.hasClass(lexicon.Introduction) || !slices.ContainsFunc(sentence.termIDs, document.isSubjectTerm) {
 			continue
 		}
@@ -102,15 +96,4 @@ func (document *document) isSubjectTerm(termID int) bool {
 	term := document.terms[termID]
 	count := len(term.sentenceIndexes)
 	return term.isTopical && count >= minimumSubjectCount && (term.isInTitle || count*subjectInterval >= len(document.sentences))
-}
-
-// formatOverview returns the overview sentences, followed by a list of the main topics where there are enough.
-func (document *document) formatOverview(sentenceIndexes []int) string {
-	overview := document.formatSentences(sentenceIndexes...)
-	isRepeated := func(phrase *phrase) bool { return len(phrase.sentenceIndexes) > 1 }
-	topics := listPhraseTexts(selectDistinctPhrases(rankPhrases(document.sentences, nil), maximumTopicCount, isRepeated))
-	if len(topics) < minimumTopicCount || document.lexicon.TopicsLabel == "" {
-		return overview
-	}
-	return joinTexts(overview, document.endSentence(joinTexts(document.lexicon.TopicsLabel, document.formatList(topics))))
 }

@@ -25,6 +25,10 @@ type queryTerm struct {
 	text string
 	// sentenceIndexes has one entry for each occurrence in the transcript, in ascending order.
 	sentenceIndexes []int
+	// synonymIndexes holds the same for its synonyms.
+	synonymIndexes []int
+	// isPervasive is true for a term that occurs throughout the recording, and so does not locate an answer.
+	isPervasive bool
 	// isTopical is false for common and framing words.
 	isTopical bool
 	// isFraming is true for a word such as "explain" or "video", and for the name of a speaker.
@@ -38,6 +42,7 @@ type queryTerm struct {
 
 func (document *document) parseQuery(message string) query {
 	parsed := query{tokens: document.lexicon.Tokenize(message)}
+	document.correctSpelling(parsed.tokens)
 	markSpeakerName(parsed.tokens)
 	seenTerms := map[string]bool{"": true}
 	for index, token := range parsed.tokens {
@@ -54,6 +59,7 @@ func (document *document) parseQuery(message string) query {
 		}
 		if indexes := document.findBigram(token.Term, next.Term); len(indexes) > 0 {
 			bigram := queryTerm{sentenceIndexes: indexes, isTopical: term.isTopical || next.IsTopical(), isBigram: true}
+			bigram.isPervasive = term.isPervasive && document.isPervasiveTerm(document.findTerm(next.Term))
 			parsed.bigrams = append(parsed.bigrams, bigram)
 		} else if term.isTopical && !term.isGeneral && next.IsTopical() && !next.Is(lexicon.Unspaced|lexicon.General) {
 			parsed.missingBigramCount++
@@ -69,6 +75,8 @@ func (document *document) newQueryTerm(token lexicon.Token, tokenIndex int) quer
 	return queryTerm{
 		text:            token.Term,
 		sentenceIndexes: term.sentenceIndexes,
+		synonymIndexes:  document.findSynonymOccurrences(token.Term),
+		isPervasive:     document.isPervasiveTerm(term),
 		isTopical:       (token.IsTopical() || term.isInTitle || token.Is(lexicon.Number)) && !isFraming,
 		isFraming:       isFraming,
 		isGeneral:       token.Is(lexicon.General) || isIsolatedCharacter,
@@ -120,14 +128,21 @@ func (query query) listSubjectTerms() []queryTerm {
 	return slices.DeleteFunc(slices.Clone(query.terms), func(term queryTerm) bool { return term.isFraming })
 }
 
-// isAbout reports whether the query's terms are exactly those of phrase, as in "What is <phrase>?".
+// isAbout reports whether the query's terms are those of phrase or its head, as in "What is <phrase>?".
 func (query query) isAbout(phrase *phrase) bool {
 	isOutsidePhrase := func(term queryTerm) bool { return !term.isFraming && !containsTerm(phrase.tokens, term.text) }
-	isOutsideQuery := func(token lexicon.Token) bool { return token.Term != "" && !containsTerm(query.tokens, token.Term) }
-	return !slices.ContainsFunc(query.terms, isOutsidePhrase) && !slices.ContainsFunc(phrase.tokens, isOutsideQuery)
+	head := phrase.tokens[len(phrase.tokens)-1]
+	return !slices.ContainsFunc(query.terms, isOutsidePhrase) && (head.Term == "" || containsTerm(query.tokens, head.Term))
 }
 
 // isOpenEnded reports whether the query refers to the recording and to nothing in it, as in "What do they discuss?".
 func (query query) isOpenEnded() bool {
 	return query.hasClass(lexicon.Query) && len(query.listSubjectTerms()) == 0
+}
+
+// isFactual reports whether the query asks for one statement, as "When did it erupt?" does, and not for a topic, as
+// "eruptions" and "What do they say about eruptions?" do.
+func (query query) isFactual() bool {
+	isQuestion := query.hasClass(lexicon.Interrogative) || slices.ContainsFunc(query.tokens, isQuestionMark)
+	return query.hasClass(lexicon.Reason|lexicon.Quantity) || (isQuestion && !query.hasClass(framingClasses))
 }

@@ -16,8 +16,8 @@ const (
 	seedVariation = 0.35
 	// repeatedFigureFactor multiplies the scores of the other figures each time one is selected.
 	repeatedFigureFactor = 0.8
-	// maximumBlankCount bounds the best blanks from which the questions are selected.
-	maximumBlankCount = 1500
+	// maximumCandidateCount bounds the phrases from which the distractors are selected.
+	maximumCandidateCount = 600
 	// maximumFailureCount bounds the blanks that are tried in vain, for lack of distractors.
 	maximumFailureCount = 50
 )
@@ -27,12 +27,23 @@ type quizBuilder struct {
 	*document
 	random    *rand.Rand
 	questions []generation.Question
+	// candidates holds the possible distractors: the phrases that are most certainly noun phrases.
+	candidates []*phrase
 	// distractorUseCounts counts the questions in which each phrase is a distractor.
 	distractorUseCounts map[*phrase]float64
 }
 
 func newQuizBuilder(document *document, seed uint64) *quizBuilder {
-	return &quizBuilder{document: document, random: rand.New(rand.NewPCG(seed, 0)), distractorUseCounts: map[*phrase]float64{}}
+	candidates := slices.DeleteFunc(slices.Clone(document.phrases), func(phrase *phrase) bool { return phrase.evidence == 0 })
+	slices.SortFunc(candidates, func(left, right *phrase) int {
+		return cmp.Compare(right.evidence*right.specificity, left.evidence*left.specificity)
+	})
+	return &quizBuilder{
+		document:            document,
+		random:              rand.New(rand.NewPCG(seed, 0)),
+		candidates:          candidates[:min(len(candidates), maximumCandidateCount)],
+		distractorUseCounts: map[*phrase]float64{},
+	}
 }
 
 // createQuiz returns count cloze questions, each from a different sentence and about a different phrase.
@@ -42,8 +53,6 @@ func (document *document) createQuiz(count int, seed uint64) ([]generation.Quest
 	for index := range blanks {
 		blanks[index].score *= 1 - seedVariation*builder.random.Float64()
 	}
-	slices.SortFunc(blanks, func(left, right blank) int { return cmp.Compare(right.score, left.score) })
-	blanks = blanks[:min(len(blanks), maximumBlankCount)]
 	for failureCount := 0; len(builder.questions) < count; {
 		if len(blanks) == 0 || failureCount == maximumFailureCount {
 			return nil, generation.ErrTranscriptTooShort

@@ -12,13 +12,13 @@ const (
 	runOnWordCount = 60
 	// minimumCutWordCount and maximumCutWordCount bound the sentences that are cut from run-on text.
 	minimumCutWordCount = 6
-	maximumCutWordCount = 36
+	maximumCutWordCount = 30
 	// certainBoundaryScore is the score from which a boundary is taken without looking for a better one.
 	certainBoundaryScore = 2.5
 	// The confidence in a cut grows from minimumCutConfidence by confidencePerScore for each point of its score.
-	minimumCutConfidence = 0.3
+	minimumCutConfidence = 0.25
 	maximumCutConfidence = 0.95
-	confidencePerScore   = 0.22
+	confidencePerScore   = 0.2
 
 	// longPauseMs is the pause that ends a sentence in punctuated text.
 	longPauseMs = 3000

@@ -11,7 +11,7 @@ const (
 	// sameChapterFactor multiplies the scores in the chapter of a selected sentence.
 	sameChapterFactor = 0.8
 	// Beyond minimumKeyPointCount, selection stops below weakScoreRatio of the score at referenceRank, counted from 0.
-	weakScoreRatio = 0.35
+	weakScoreRatio = 0.45
 	referenceRank  = 2
 	// pervasiveTermWeight is what a term that occurs everywhere adds to the overlap of two sentences.
 	pervasiveTermWeight = 0.3

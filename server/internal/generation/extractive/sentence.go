@@ -2,7 +2,6 @@ package extractive
 
 import (
 	"slices"
-	"strings"
 
 	"dogear/server/internal/generation/extractive/lexicon"
 )
@@ -10,6 +9,8 @@ import (
 // sentence is a cleaned sentence, which can span several segments. It has at least one word.
 type sentence struct {
 	tokens []lexicon.Token
+	// classes is the union over tokens.
+	classes lexicon.Class
 	// termIDs holds the term of each token that has one.
 	termIDs                        []int
 	phrases                        []phraseOccurrence
@@ -35,7 +36,7 @@ func (sentence *sentence) listDistinctTerms() []int {
 }
 
 func (sentence *sentence) hasClass(class lexicon.Class) bool {
-	return containsClass(sentence.tokens, class)
+	return sentence.classes&class != 0
 }
 
 func (sentence *sentence) hasPhrase(key string) bool {
@@ -44,7 +45,5 @@ func (sentence *sentence) hasPhrase(key string) bool {
 
 func (sentence *sentence) isQuestion() bool {
 	// Greek writes its question mark as a semicolon.
-	return sentence.tokens[len(sentence.tokens)-1].Word == ";" || slices.ContainsFunc(sentence.tokens, func(token lexicon.Token) bool {
-		return token.Is(lexicon.Punctuation) && strings.Contains("?؟", token.Word)
-	})
+	return sentence.tokens[len(sentence.tokens)-1].Word == ";" || slices.ContainsFunc(sentence.tokens, isQuestionMark)
 }

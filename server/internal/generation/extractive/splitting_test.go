@@ -1,10 +1,13 @@
 package extractive
 
 import (
+	"slices"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+
+	"dogear/server/internal/transcript"
 )
 
 func TestSentencesAreRebuiltAcrossSegments(t *testing.T) {
@@ -35,6 +38,25 @@ func TestUnpunctuatedSegmentsBecomeWholeSentences(t *testing.T) {
 	assert.Equal(t, expected, listSentenceTexts(newSource("en", segments...)))
 }
 
+func TestFixedWidthCaptionsAreCutBeforeMarkedClauses(t *testing.T) {
+	const text = "magma collects in a deep chamber below the crater of the volcano so when the gas escapes the pressure drops " +
+		"for many years and we measure the slope of the mountain with a laser to predict an eruption now if the ground " +
+		"swells the guards close the road to the summit but they keep the trails in the valley open to visitors"
+	source := newSource("en")
+	for words := range slices.Chunk(strings.Fields(text), 7) {
+		startMs := len(source.Segments) * segmentIntervalMs
+		source.Segments = append(source.Segments, transcript.Segment{StartMs: startMs, EndMs: startMs + segmentIntervalMs, Text: strings.Join(words, " ")})
+	}
+
+	assert.Equal(t, []string{
+		"Magma collects in a deep chamber below the crater of the volcano.",
+		"When the gas escapes the pressure drops for many years.",
+		"We measure the slope of the mountain with a laser to predict an eruption.",
+		"If the ground swells the guards close the road to the summit.",
+		"They keep the trails in the valley open to visitors.",
+	}, listSentenceTexts(source))
+}
+
 func TestRunOnSegmentIsCutToReadableLengths(t *testing.T) {
 	text := strings.NewReplacer(".", "", ",", "").Replace(strings.ToLower(strings.Join(readLectureLines(t), " ")))
 
@@ -45,14 +67,15 @@ func TestRunOnSegmentIsCutToReadableLengths(t *testing.T) {
 
 func TestDisfluenciesAreRemoved(t *testing.T) {
 	for spoken, expected := range map[string]string{
-		"Um, the lava is, uh, very hot.":   "The lava is very hot.",
-		"So, okay, the the lava is hot.":   "The lava is hot.",
-		"The lava is, you know, very hot.": "The lava is very hot.",
-		"It flows in the, in the valley.":  "It flows in the valley.",
-		"We must dec decide on the route.": "We must decide on the route.",
-		"The lava is hot, right?":          "The lava is hot.",
-		"[Music] The lava is hot. ♪":       "The lava is hot.",
-		">> SPEAKER 1: The lava is hot.":   "The lava is hot.",
+		"Um, the lava is, uh, very hot.":          "The lava is very hot.",
+		"So, okay, the the lava is hot.":          "The lava is hot.",
+		"The lava is, you know, very hot.":        "The lava is very hot.",
+		"It flows in the, in the valley.":         "It flows in the valley.",
+		"For example, the lava is basically hot.": "The lava is hot.",
+		"We must dec decide on the route.":        "We must decide on the route.",
+		"The lava is hot, right?":                 "The lava is hot.",
+		"[Music] The lava is hot. ♪":              "The lava is hot.",
+		">> SPEAKER 1: The lava is hot.":          "The lava is hot.",
 	} {
 		t.Run(spoken, func(t *testing.T) {
 			assert.Equal(t, []string{expected}, listSentenceTexts(newSource("en", spoken)))

@@ -38,7 +38,7 @@ func (document *document) summarize(variant int) (generation.Summary, error) {
 	for range variant % variantCycleLength {
 		keyPointIndexes = document.selectOtherSentences(scores, keyPointIndexes, count)
 	}
-	summary := generation.Summary{Overview: document.formatOverview(overviewIndexes), Chapters: document.listChapters()}
+	summary := generation.Summary{Overview: document.formatSentences(overviewIndexes...), Chapters: document.listChapters()}
 	for _, index := range keyPointIndexes {
 		summary.KeyPoints = append(summary.KeyPoints, generation.KeyPoint{
 			Text:         document.formatSentences(index),

@@ -3,6 +3,7 @@ package extractive
 import (
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"dogear/server/internal/generation/extractive/lexicon"
 )
@@ -67,6 +68,10 @@ func isTerminal(token lexicon.Token) bool {
 	return isMark(token, ".!?。！？؟।…")
 }
 
+func isQuestionMark(token lexicon.Token) bool {
+	return isMark(token, "?？؟")
+}
+
 // isSeparator reports whether token is punctuation that cannot start a sentence.
 func isSeparator(token lexicon.Token) bool {
 	return isComma(token) || isTerminal(token) || isMark(token, "-–—:;")
@@ -80,9 +85,10 @@ func isJoiner(tokens []lexicon.Token, index int) bool {
 
 // isCapitalizedFunctionWord excludes the English pronoun "I", which is always capitalized, and acronyms such as "US".
 func isCapitalizedFunctionWord(token lexicon.Token) bool {
-	if !token.Is(lexicon.Capitalized) || !token.Is(lexicon.Stop) {
-		return false
-	}
-	isAcronym := len(token.Text) > 1 && token.Text == strings.ToUpper(token.Text)
-	return !isAcronym && token.Word != "i" && !strings.HasPrefix(token.Word, "i'")
+	return token.Is(lexicon.Capitalized) && token.Is(lexicon.Stop) && !isAcronym(token) && token.Word != "i" && !strings.HasPrefix(token.Word, "i'")
+}
+
+func isAcronym(token lexicon.Token) bool {
+	text := strings.TrimSuffix(token.Text, "s")
+	return token.Is(lexicon.Capitalized) && utf8.RuneCountInString(text) > 1 && text == strings.ToUpper(text)
 }

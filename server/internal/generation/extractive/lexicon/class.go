@@ -57,6 +57,8 @@ const (
 	Postposition
 	// Preverb precedes a verb, such as "we" or "can".
 	Preverb
+	// Infinitive introduces a verb without a subject, such as "to".
+	Infinitive
 	// Auxiliary follows the subject of a clause, such as "is".
 	Auxiliary
 	// Conjunction joins the items of an enumeration.
@@ -124,6 +126,7 @@ var classesByName = map[string]Class{
 	"preposition":   Preposition | Stop,
 	"postposition":  Postposition | Stop,
 	"preverb":       Preverb | Stop,
+	"infinitive":    Infinitive | Stop,
 	"auxiliary":     Auxiliary | Stop,
 	"conjunction":   Conjunction | Stop,
 	"subordinator":  Subordinator | Stop,

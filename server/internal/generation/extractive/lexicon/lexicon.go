@@ -5,7 +5,7 @@
 // keys of classesByName, and these:
 //
 //	verb      Common words whose inflected forms are NonNoun
-//	label     the text that introduces a list of topics
+//	synonyms  groups of words with a similar meaning, with "/" between the words of a group
 //	suffix    word endings that assign NonNoun
 //	particle  word endings that become a separate Postposition token, longest first
 package lexicon
@@ -33,8 +33,6 @@ var wordLists embed.FS
 
 // Lexicon holds the words of one language. It is immutable and safe for concurrent use.
 type Lexicon struct {
-	// TopicsLabel introduces a list of topics. It is empty for a language without a word list.
-	TopicsLabel string
 	// Conjunction joins two topics. It is empty for a language without a word list.
 	Conjunction string
 	// NumberWords is sorted by value.
@@ -42,6 +40,7 @@ type Lexicon struct {
 	// CapitalizesNouns is true where capitalization identifies every noun, not only names.
 	CapitalizesNouns bool
 
+	hasWordList bool
 	filters     []analysis.TokenFilter
 	wordClasses map[string]Class
 	// expressions holds the entries of several tokens, keyed by their first token, longest first.
@@ -50,6 +49,8 @@ type Lexicon struct {
 	commonWords     map[string]commonWord
 	nonNounSuffixes []string
 	particles       []string
+	// synonyms maps a stem to the other stems of its groups.
+	synonyms map[string][]string
 }
 
 type commonWord struct {
@@ -87,11 +88,13 @@ func newLexicon(code string) *Lexicon {
 		wordClasses:      map[string]Class{},
 		expressions:      map[string][]expression{},
 		commonWords:      map[string]commonWord{},
+		synonyms:         map[string][]string{},
 	}
 	for word := range getStopWords(code) {
 		lexicon.wordClasses[word] = Stop
 	}
 	if wordList, err := wordLists.ReadFile("words/" + code + ".txt"); err == nil {
+		lexicon.hasWordList = true
 		for line := range strings.Lines(string(wordList)) {
 			name, value, _ := strings.Cut(line, ":")
 			lexicon.addLine(name, strings.TrimSpace(value))
@@ -106,8 +109,10 @@ func newLexicon(code string) *Lexicon {
 func (lexicon *Lexicon) addLine(name, value string) {
 	entries := strings.Fields(value)
 	switch name {
-	case "label":
-		lexicon.TopicsLabel = value
+	case "synonyms":
+		for _, group := range entries {
+			lexicon.addSynonyms(strings.Split(group, "/"))
+		}
 	case "suffix":
 		lexicon.nonNounSuffixes = entries
 	case "particle":
@@ -130,6 +135,25 @@ func (lexicon *Lexicon) addLine(name, value string) {
 			lexicon.commonWords[stem] = commonWord{length: utf8.RuneCountInString(entry), isVerb: name == "verb"}
 		}
 	}
+}
+
+func (lexicon *Lexicon) addSynonyms(words []string) {
+	stems := make([]string, len(words))
+	for index, word := range words {
+		stems[index] = lexicon.stemWord(word)
+	}
+	for _, stem := range stems {
+		for _, other := range stems {
+			if other != stem && !slices.Contains(lexicon.synonyms[stem], other) {
+				lexicon.synonyms[stem] = append(lexicon.synonyms[stem], other)
+			}
+		}
+	}
+}
+
+// ListSynonyms returns the terms whose meaning is similar to that of term. The caller must not modify the result.
+func (lexicon *Lexicon) ListSynonyms(term string) []string {
+	return lexicon.synonyms[term]
 }
 
 func (lexicon *Lexicon) addEntry(entry string, class Class) {

@@ -85,7 +85,7 @@ func (lexicon *Lexicon) getSpellingClasses(token Token) Class {
 		class |= Capitalized
 	}
 	isSingleLetter := byteCount == len(token.Text) && unicode.IsLower(firstCharacter)
-	if lexicon.TopicsLabel == "" && utf8.RuneCountInString(token.Word) <= maximumUnlistedStopWordLength {
+	if !lexicon.hasWordList && utf8.RuneCountInString(token.Word) <= maximumUnlistedStopWordLength {
 		class |= Stop
 	}
 	if isSingleLetter {
