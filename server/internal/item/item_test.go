@@ -262,13 +262,3 @@ func TestNewVersionMakesTheSecondAttemptFinal(t *testing.T) {
 	guest.Post("/usage/refund", api.RefundRequest{ItemID: itemID, Attempt: new(2)}).
 		RequireError(http.StatusConflict, api.ErrorCodeChargeFinal)
 }
-
-func BenchmarkUploadFourHourTranscript(b *testing.B) {
-	server := apptest.Start(b)
-	guest := server.NewGuest()
-	server.GrantPro(guest, time.Hour)
-	uploaded := newFourHourTranscript()
-	for b.Loop() {
-		guest.CreateItem(uploaded)
-	}
-}

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"slices"
 	"strings"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -22,13 +21,6 @@ import (
 // maxOverrunSec is how far past the duration a segment may start before it needs more charged minutes. Subtitles
 // and container headers are not exact.
 const maxOverrunSec = 60
-
-// These bound the memory and time that generation spends on each charged minute. Fast speech has about 25 characters
-// a second, and baseCharacterLimit leaves room for edits to a short recording.
-const (
-	maxCharactersPerSec = 50
-	baseCharacterLimit  = 20_000
-)
 
 // Upload is a transcript from a device.
 type Upload struct {
@@ -90,11 +82,8 @@ func (r *Repository) lockOrCreateItem(tx *gorm.DB, userID, itemID uuid.UUID) (It
 }
 
 func validateTextLength(upload Upload) error {
-	characterCount := 0
-	for _, segment := range upload.Segments {
-		characterCount += utf8.RuneCountInString(segment.Text)
-	}
-	if limit := baseCharacterLimit + maxCharactersPerSec*upload.DurationSec; characterCount > limit {
+	characterCount := transcript.CountCharacters(upload.Segments)
+	if limit := transcript.GetCharacterLimit(upload.DurationSec); characterCount > limit {
 		return apierror.New(api.ErrorCodeRequestTooLarge,
 			"segments has %d characters; the limit for durationSec=%d is %d", characterCount, upload.DurationSec, limit)
 	}
