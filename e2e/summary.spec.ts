@@ -66,3 +66,10 @@ test('the summary is copied with its key points', async ({ page }) => {
   await expect(page.getByText('Copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/\nKey points\n\[\d+:\d\d\] \S/);
 });
+
+test('a charge that the server has lost is repeated only on request', async ({ page }) => {
+  await failGeneration(page, 'summary', 402, 'charge_required');
+  await getExactButton(page, 'Regenerate').click();
+  await Promise.all([page.waitForRequest('**/usage/charge'), getExactButton(page, 'Use 12 minutes and retry').click()]);
+  await expect(page.getByRole('alert')).toBeHidden();
+});

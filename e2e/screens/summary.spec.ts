@@ -50,6 +50,13 @@ test('translation unavailable', async ({ page, t }) => {
   await captureScreen(page, 'summary-translation-unavailable');
 });
 
+test('charge lost on the server', async ({ page, t }) => {
+  await failGeneration(page, 'summary', 402, 'charge_required');
+  await getExactButton(page, t('item:summary.regenerate')).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'summary-charge-lost');
+});
+
 test('timeout', async ({ page, t }) => {
   await failGeneration(page, 'summary', 504, 'timeout');
   await getExactButton(page, t('item:summary.regenerate')).click();

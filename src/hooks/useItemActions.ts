@@ -53,6 +53,10 @@ export function useDownloadMedia(): Mutation<string> {
   return useReportedMutation(useServices().pipeline.downloadMedia);
 }
 
+export function useRestoreCharge(): Mutation<string> {
+  return useReportedMutation(useServices().restoreCharge);
+}
+
 export function useOpenUrl(): Mutation<string> {
   const { adapters } = useServices();
   return useReportedMutation((url: string) => adapters.openUrl(url));

@@ -29,7 +29,6 @@ export function startServices(services: Services): Unsubscribe {
   const stopFunctions = [
     services.startAccountServices(),
     services.startSpeechServices(),
-    services.startNotesServices(),
     services.startLibraryServices(),
     services.startCaptionServices(),
   ];

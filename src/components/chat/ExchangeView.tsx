@@ -39,12 +39,10 @@ export function ExchangeView({ exchange: { question, answer } }: { exchange: Cha
         </Card>
       );
     }
-    const failure = question.failure ?? { code: 'unexpected' };
-    const hasOwnAdvice = failure.code === 'question_language_mismatch' || failure.code === 'minutes_exhausted';
     return (
       <GenerationErrorCard
-        failure={failure}
-        message={hasOwnAdvice ? undefined : t('notAnswered')}
+        failure={question.failure ?? { code: 'unexpected' }}
+        message={t('notAnswered')}
         onRetry={() => retryQuestion.mutate(question)}
       />
     );

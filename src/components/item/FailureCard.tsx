@@ -11,7 +11,10 @@ import { useCancelItem } from '@/hooks/useCancelItem';
 import { useFailureText } from '@/hooks/useFailureText';
 import { useRetryItem } from '@/hooks/useRetryItem';
 import { RADIUS, SPACING, useColors } from '@/theme';
-import type { Item } from '@/types/item';
+import { needsTranscript, type Item } from '@/types/item';
+
+import { needsUserAction } from './needsUserAction';
+import { RestoreChargeButton } from './RestoreChargeButton';
 
 /** Says why processing stopped and what is safe, which depends on the step that failed. It collapses to make room for reading. */
 export function FailureCard({ item }: { item: Item }): ReactElement {
@@ -23,11 +26,12 @@ export function FailureCard({ item }: { item: Item }): ReactElement {
   const { title, message: generalMessage } = useFailureText()(failure);
   const colors = useColors();
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const retry = (): void => retryItem(item.id);
 
   function getMessage(): string {
     if (item.isTranscribingAgain) return t('failure.oldTranscriptKept');
     if (item.transcriptVersion > 0) {
-      if (failure.code === 'minutes_exhausted') return `${t('failure.transcriptSaved')} ${generalMessage}`;
+      if (needsUserAction(failure)) return `${t('failure.transcriptSaved')} ${generalMessage}`;
       return `${t('failure.transcriptSaved')} ${t(failure.code === 'offline' ? 'failure.connectForSummary' : 'failure.retryForSummary')}`;
     }
     if (failure.code === 'media_missing') return t('failure.importAgain');
@@ -41,30 +45,26 @@ export function FailureCard({ item }: { item: Item }): ReactElement {
         <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
-        <IconButton
-          icon="refresh"
-          size={20}
-          color="error"
-          label={t('common:retry')}
-          onPress={() => retryItem(item.id)}
-        />
+        <IconButton icon="refresh" size={20} color="error" label={t('common:retry')} onPress={retry} />
         <IconButton icon="chevron-down" size={20} label={t('failure.expand')} onPress={() => setIsCollapsed(false)} />
       </View>
     );
   }
 
   const canImportInstead = failure.code === 'link_unavailable' || failure.code === 'media_missing';
+  const isChargeLost = failure.code === 'charge_required' && !needsTranscript(item);
   return (
     <ErrorCard
       failure={failure}
       message={getMessage()}
-      onRetry={() => retryItem(item.id)}
+      onRetry={isChargeLost ? undefined : retry}
       cornerAction={
         item.transcriptVersion > 0 && (
           <IconButton icon="chevron-up" size={20} label={t('failure.collapse')} onPress={() => setIsCollapsed(true)} />
         )
       }
     >
+      {isChargeLost && <RestoreChargeButton onRetry={retry} />}
       {item.isTranscribingAgain && (
         <Button variant="secondary" label={t('failure.keepOld')} onPress={() => cancelItem(item.id)} />
       )}

@@ -9,8 +9,12 @@ import { getChargeMinutes } from '@/lib/time';
 import type { Failure } from '@/types/errors';
 import { getLanguageName } from '@/types/language';
 
+import { needsUserAction } from './needsUserAction';
+import { RestoreChargeButton } from './RestoreChargeButton';
+
 interface GenerationErrorCardProps {
   failure: Failure;
+  /** Says what is safe. It is omitted when the failure needs more than a retry. */
   message?: string;
   onRetry(): void;
   /** Offered with the spoken language when translation is unavailable. */
@@ -27,8 +31,14 @@ export function GenerationErrorCard({
   const { t } = useTranslation('item');
   const { durationSec, sourceLang } = useItemScreen().item;
   const openPaywall = useOpenPaywall();
+  const isChargeLost = failure.code === 'charge_required';
   return (
-    <ErrorCard failure={failure} message={message} onRetry={onRetry}>
+    <ErrorCard
+      failure={failure}
+      message={needsUserAction(failure) ? undefined : message}
+      onRetry={isChargeLost ? undefined : onRetry}
+    >
+      {isChargeLost && <RestoreChargeButton onRetry={onRetry} />}
       {failure.code === 'translation_unavailable' && sourceLang !== null && onSelectLang && (
         <Button
           variant="secondary"

@@ -1,6 +1,5 @@
 import { createNoteRepository } from '@/db/noteRepository';
 import { chatMessageSchema, quizSchema, summarySchema } from '@/types/notes';
-import type { Unsubscribe } from '@/types/store';
 
 import type { AccountServices } from '../account';
 import type { CoreServices } from '../core';
@@ -14,9 +13,9 @@ export interface NotesServices {
   quizzes: QuizService;
   chat: ChatService;
   editSegment: TranscriptSync['editSegment'];
+  restoreCharge: TranscriptSync['restoreCharge'];
   /** Deletes an item's summaries, quizzes and chat. Delete the item first, so that a late response is not stored. */
   deleteNotes(itemId: string): Promise<void>;
-  startNotesServices(): Unsubscribe;
 }
 
 export async function createNotesServices(dependencies: CoreServices & AccountServices): Promise<NotesServices> {
@@ -31,10 +30,10 @@ export async function createNotesServices(dependencies: CoreServices & AccountSe
     quizzes: createQuizService(dependencies, quizRepository, transcriptSync),
     chat: createChatService(dependencies, chatRepository, transcriptSync),
     editSegment: transcriptSync.editSegment,
+    restoreCharge: transcriptSync.restoreCharge,
     async deleteNotes(itemId) {
       const repositories = [summaryRepository, quizRepository, chatRepository];
       await Promise.all(repositories.map((repository) => repository.deleteByItem(itemId)));
     },
-    startNotesServices: () => () => undefined,
   };
 }

@@ -22,13 +22,19 @@ export interface Generated<Result> {
 
 /** Keeps the server's copy of a transcript equal to the device's, which is the source of truth. */
 export interface TranscriptSync {
-  /** Settles the item's charge and uploads its transcript as needed, then calls `generate`. */
+  /**
+   * Settles the item's charge and uploads its transcript as needed, then calls `generate`.
+   * Throws `charge_required` when the server has lost a free user's charge.
+   */
   runGeneration<Result>(itemId: string, generate: () => Promise<Result>): Promise<Generated<Result>>;
+  /** Charges the item's minutes again after `charge_required`. It needs a free user's consent. */
+  restoreCharge(itemId: string): Promise<void>;
   /** Stores a correction. Throws `invalid_request` when `text` is blank or exceeds `MAX_SEGMENT_LENGTH`. */
   editSegment(itemId: string, segmentId: number, text: string): Promise<void>;
 }
 
-export function createTranscriptSync({ api, items, segments, usage }: CoreServices & AccountServices): TranscriptSync {
+export function createTranscriptSync(dependencies: CoreServices & AccountServices): TranscriptSync {
+  const { api, entitlement, items, segments, usage } = dependencies;
   // Serializes edits and reads, so that an upload never pairs a new version with old text.
   const enqueue = createSerialQueue();
 
@@ -65,6 +71,13 @@ export function createTranscriptSync({ api, items, segments, usage }: CoreServic
     return { result: await generate(), transcriptVersion };
   }
 
+  /** Uses a new attempt: the device has the lost one as confirmed, and would not send it again. */
+  async function restoreCharge(itemId: string): Promise<void> {
+    const { durationSec, chargeAttempt } = requireItem(itemId);
+    await usage.charge({ itemId, minutes: getChargeMinutes(durationSec), attempt: chargeAttempt });
+    await items.update(itemId, { chargeAttempt: chargeAttempt + 1 });
+  }
+
   /** Prepares a new upload when `error` shows that the server's state differs from the device's. Rethrows any other. */
   async function recoverServerState(itemId: string, error: unknown): Promise<void> {
     if (hasErrorCode(error, 'transcript_outdated')) {
@@ -72,16 +85,15 @@ export function createTranscriptSync({ api, items, segments, usage }: CoreServic
       await items.update(itemId, { transcriptVersion: serverItem.transcriptVersion + 1 });
     } else if (hasErrorCode(error, 'not_found')) {
       await items.update(itemId, { uploadedTranscriptVersion: 0 });
-    } else if (hasErrorCode(error, 'charge_required')) {
-      // `chargeAttempt` numbers the next transcription, so the current transcript belongs to the one before it.
-      const { durationSec, chargeAttempt } = requireItem(itemId);
-      await usage.charge({ itemId, minutes: getChargeMinutes(durationSec), attempt: Math.max(1, chargeAttempt - 1) });
+    } else if (hasErrorCode(error, 'charge_required') && entitlement.store.getState().isPro) {
+      await restoreCharge(itemId);
     } else {
       throw error;
     }
   }
 
   return {
+    restoreCharge,
     async runGeneration(itemId, generate) {
       await usage.settleCharge(itemId);
       for (let recoveryCount = 0; recoveryCount < MAX_RECOVERY_COUNT; recoveryCount++) {
