@@ -12,6 +12,8 @@ test.each([
   ['f(x) is 5%', '%', ['%']],
   ['珊瑚礁白化', '礁', ['礁']],
   ['Die Straße', 'strasse', ['Straße']],
+  ['Maß', 's', ['ß']],
+  ['Wait…', '.', ['…']],
   ['It’s here', "it's", ['It’s']],
   ['😀 algae and Algae', ' algae ', ['algae', 'Algae']],
   ['algae', '  ', []],

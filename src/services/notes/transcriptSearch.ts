@@ -1,5 +1,5 @@
 import { findFloorIndex } from '@/lib/binarySearch';
-import { foldQuery, foldText, toOriginalRange, type TextRange } from '@/lib/searchText';
+import { foldQuery, foldText, toOriginalRanges, type TextRange } from '@/lib/searchText';
 
 /** Thai, kana, Han and their punctuation, which are written without spaces between words. */
 const UNSPACED_CHARACTER = /[\u0e00-\u0e7f\u3001-\u30ff\u3400-\u9fff]/;
@@ -69,8 +69,11 @@ export function listHighlights(result: SearchResult, segmentIndex: number): High
   const segmentStart = index.segmentOffsets[segmentIndex] ?? 0;
   const segmentEnd = index.segmentOffsets[segmentIndex + 1] ?? index.foldedText.length;
   const firstMatchIndex = findFirstMatchIndex(result, segmentIndex);
-  return matchOffsets.slice(firstMatchIndex, findFloorIndex(matchOffsets, segmentEnd - 1) + 1).map((offset, count) => {
-    const foldedRange = { start: Math.max(0, offset - segmentStart), end: offset + matchLength - segmentStart };
-    return { ...toOriginalRange(index.texts[segmentIndex] ?? '', foldedRange), matchIndex: firstMatchIndex + count };
-  });
+  const lastMatchIndex = findFloorIndex(matchOffsets, segmentEnd - 1);
+  const foldedHighlights = matchOffsets.slice(firstMatchIndex, lastMatchIndex + 1).map((offset, count) => ({
+    start: Math.max(0, offset - segmentStart),
+    end: offset + matchLength - segmentStart,
+    matchIndex: firstMatchIndex + count,
+  }));
+  return toOriginalRanges(index.texts[segmentIndex] ?? '', foldedHighlights);
 }
