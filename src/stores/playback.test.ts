@@ -113,4 +113,12 @@ describe('playback', () => {
     player.fail();
     expect(playback.store.getState().status).toBe('error');
   });
+
+  it('is ready again when the player reloads after an error', () => {
+    const { playback, player } = createAttachedPlayback();
+    player.finishLoading();
+    player.fail();
+    player.finishLoading();
+    expect(playback.store.getState().status).toBe('ready');
+  });
 });

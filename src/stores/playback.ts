@@ -107,7 +107,11 @@ export function createPlayback(initialPositionMs: number, onSavePosition: (posit
 
   function attachPlayer(player: VideoPlayer): Unsubscribe {
     function applyStatus(status: VideoPlayer['status']): void {
-      if (status === 'error') store.setState({ status: 'error', isPlaying: false });
+      if (status === 'error') {
+        // iOS reloads a failed player when the app returns to the foreground. It is then prepared again.
+        readyPlayer = null;
+        store.setState({ status: 'error', isPlaying: false });
+      }
       if (status === 'readyToPlay' && !readyPlayer) preparePlayer(player);
     }
 
