@@ -1,5 +1,6 @@
 import { AppError, throwIfAborted } from '@/lib/appError';
 import type { DownloadRequest, FileStore } from '@/types/adapters/storage';
+import { getEntryNames } from '@test/fakes/entryNames';
 
 import { waitUntilReleased, type PreviewEnvironment } from '../previewEnvironment';
 
@@ -56,6 +57,7 @@ export async function loadBrowserFileStore(environment: PreviewEnvironment): Pro
     getUri: (path) => filesByPath.get(path)?.uri ?? `blob:missing/${path}`,
     hasFile: async (path) => filesByPath.has(path),
     listFiles: async (directory) => listPaths(directory).map((path) => ({ path, bytes: getBlob(path).size })),
+    listEntryNames: async (directory) => getEntryNames(directory, listPaths(directory)),
     getFreeBytes: async () => getFreeBytes(),
     async openReader(uri) {
       const blob = await fetchBlob(uri);

@@ -3,6 +3,8 @@ import { createHash } from 'node:crypto';
 import { AppError, throwIfAborted } from '@/lib/appError';
 import type { FileStore } from '@/types/adapters/storage';
 
+import { getEntryNames } from './entryNames';
+
 export interface FakeFileStore extends FileStore {
   /** Every file by URI: the app's own, picked files, and the URLs that `downloadFile` can fetch. */
   contents: Map<string, Uint8Array>;
@@ -40,6 +42,7 @@ export function createFakeFileStore(): FakeFileStore {
         path: uri.slice(files.documentDirectory.length),
         bytes: readFile(uri).length,
       })),
+    listEntryNames: async (directory) => getEntryNames(files.getUri(directory), listUris(directory)),
     getFreeBytes: async () => files.freeBytes,
     async openReader(uri) {
       const bytes = readFile(uri);

@@ -137,6 +137,11 @@ it('lists nested files by their relative paths', async () => {
   expect(await files.listFiles('items')).toEqual([{ path: 'items/1/media.mp4', bytes: 100 }]);
 });
 
+it('lists the names in a directory without its nested files', async () => {
+  mockDisk.contents.set('file:///documents/items/1/media.mp4', CONTENT);
+  expect(await files.listEntryNames('items')).toEqual(['1']);
+});
+
 it('deletes a directory with its content', async () => {
   mockDisk.contents.set(FILE_URI, CONTENT);
   await files.deletePath('models');

@@ -16,6 +16,7 @@ export function createDeviceFileStore(): FileStore {
     getUri: (path) => getDocumentFile(path).uri,
     hasFile: async (path) => getDocumentFile(path).exists,
     listFiles: async (directory) => listFiles(directory),
+    listEntryNames: async (directory) => listEntries(directory).map((entry) => entry.name),
     getFreeBytes: async () => Paths.availableDiskSpace,
     openReader: async (uri) => openFileReader(new File(uri)),
     async openWriter(path) {
@@ -38,10 +39,13 @@ export function createDeviceFileStore(): FileStore {
   };
 }
 
-function listFiles(path: string): StoredFile[] {
+function listEntries(path: string): (Directory | File)[] {
   const directory = new Directory(Paths.document, path);
-  if (!directory.exists) return [];
-  return directory.list().flatMap((entry) => {
+  return directory.exists ? directory.list() : [];
+}
+
+function listFiles(path: string): StoredFile[] {
+  return listEntries(path).flatMap((entry) => {
     const entryPath = `${path.replace(/\/$/, '')}/${entry.name}`;
     return entry instanceof Directory ? listFiles(entryPath) : [{ path: entryPath, bytes: entry.size }];
   });

@@ -109,6 +109,13 @@ describe('removeOrphans', () => {
     expect(await readLocalData(services, itemId)).toEqual(NO_DATA);
   });
 
+  it('deletes the file of an import that was killed before its item was stored', async () => {
+    const { services, adapters } = await createTestServices();
+    adapters.files.contents.set(adapters.files.getUri('items/item-1/media.mp4'), new Uint8Array(1));
+    await services.library.removeOrphans();
+    expect(await adapters.files.listFiles('items')).toEqual([]);
+  });
+
   it('keeps the data of a record that cannot be read', async () => {
     const app = await launchWithReadyItem();
     await app.adapters.keyValueStore.setItem(`item:${app.itemId}`, '{');

@@ -2,7 +2,7 @@ import type { SerialQueue } from '@/lib/serialQueue';
 import { needsTranscript, type Item } from '@/types/item';
 
 import type { LibraryDependencies } from './dependencies';
-import { getItemDirectory, ITEMS_DIRECTORY, measureItemDirectories } from './itemFiles';
+import { getItemDirectory, ITEMS_DIRECTORY } from './itemFiles';
 import type { Pipeline } from './pipeline';
 
 export interface ItemRemoval {
@@ -78,7 +78,7 @@ export function createItemRemoval(
       await enqueueFileTask(async () => {
         // The query goes first: the Library renders while it runs, and listing files blocks the JavaScript thread.
         const transcriptIds = await segments.listItemIds();
-        const ownerIds = new Set([...transcriptIds, ...(await measureItemDirectories(adapters.files)).keys()]);
+        const ownerIds = new Set([...transcriptIds, ...(await adapters.files.listEntryNames(ITEMS_DIRECTORY))]);
         for (const storedId of await items.listStoredIds()) ownerIds.delete(storedId);
         for (const orphanId of ownerIds) await deleteLocalData(orphanId);
       });

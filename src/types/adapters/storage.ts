@@ -54,6 +54,8 @@ export interface FileStore {
   hasFile(path: string): Promise<boolean>;
   /** Lists the files below `directory`, recursively. */
   listFiles(directory: string): Promise<StoredFile[]>;
+  /** Lists the names of the files and directories in `directory` itself, without reading their sizes. */
+  listEntryNames(directory: string): Promise<string[]>;
   getFreeBytes(): Promise<number>;
   openReader(uri: string): Promise<FileReader>;
   /** Creates or truncates the file. */
