@@ -1,9 +1,16 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { KeyValueStore, SecureStore, StorageAdapters } from '@/types/adapters/storage';
+import type { KeyValueStore, SecureStore, SqlConnection, StorageAdapters } from '@/types/adapters/storage';
 
 import type { PreviewEnvironment } from '../previewEnvironment';
 import { loadBrowserFileStore } from './fileStore';
+
+declare global {
+  interface Window {
+    /** The app's open database, through which a benchmark stores transcripts in bulk. */
+    previewSqlConnection: Promise<SqlConnection>;
+  }
+}
 
 /** Prefixes keep the app's records apart from the preview's own keys in localStorage. */
 const RECORD_PREFIX = 'record:';
@@ -31,6 +38,6 @@ export async function loadPreviewStorageAdapters(environment: PreviewEnvironment
     keyValueStore,
     secureStore,
     files: await loadBrowserFileStore(environment),
-    openSqlConnection: () => openDatabaseAsync('dogear.db'),
+    openSqlConnection: () => (window.previewSqlConnection = openDatabaseAsync('dogear.db')),
   };
 }

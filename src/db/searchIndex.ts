@@ -75,3 +75,8 @@ export async function searchTranscripts(database: SqlDatabase, query: string): P
   }
   return matchesByItemId;
 }
+
+/** Reads every search document into SQLite's page cache, so that the next search does not wait for the disk. */
+export async function preloadSearchDocuments(database: SqlDatabase): Promise<void> {
+  await database.selectRows("SELECT sum(instr(search_text, '')) FROM search_documents", []);
+}

@@ -47,7 +47,7 @@ export function useLibrarySearch(items: Item[], query: string): LibrarySearch | 
   const revisionsByItemId = useStore(segments.store, (state) => state.revisionsByItemId);
   const { data, isError } = useQuery({
     queryKey: ['librarySearch', query, revisionsByItemId],
-    queryFn: async () => ({ query, matchesByItemId: await library.searchTranscripts(query) }),
+    queryFn: async ({ signal }) => ({ query, matchesByItemId: await library.searchTranscripts(query, signal) }),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
@@ -56,6 +56,10 @@ export function useLibrarySearch(items: Item[], query: string): LibrarySearch | 
     if (!search || foldQuery(query) === '' || foldQuery(search.query) === '') return null;
     return { query: search.query, results: rankSearchResults(items, search.query, search.matchesByItemId) };
   }, [data, isError, items, query]);
+}
+
+export function usePreloadTranscripts(): () => void {
+  return useServices().library.preloadTranscripts;
 }
 
 export function usePendingItemDeletionCount(): number {

@@ -15,20 +15,20 @@ import { SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { LibraryNotices } from './LibraryNotices';
 
-/** On a lower screen the illustration would push the three ways to start out of view. */
+/** On a lower screen, or with large text, the illustration would push the three ways to start out of view. */
 const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 
 export function EmptyLibrary(): ReactElement {
   const { t } = useTranslation(['library', 'import']);
   const { openImport, browseFiles, browsePhotos } = useImportActions();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <LibraryNotices />
       <View style={styles.center}>
         <EmptyState
           title={t('empty.title')}
-          illustration={height >= MIN_HEIGHT_FOR_ILLUSTRATION && <NotesIllustration width={height / 3} />}
+          illustration={height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <NotesIllustration width={height / 3} />}
         >
           <View style={styles.tiles}>
             <SourceTile
@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE - SPACING.xxl },
   center: { flexGrow: 1, justifyContent: 'center' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  tile: { flexGrow: 1, alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingVertical: 14 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: SPACING.sm, paddingHorizontal: 6, paddingVertical: 14 },
 });

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useLibraryEntries } from '@/hooks/useLibraryItems';
+import { formatDate } from '@/lib/formatDate';
 import type { LibraryEntry, Period } from '@/services/library/libraryEntries';
 import { SCREEN_MARGIN } from '@/theme';
 import type { Item } from '@/types/item';
@@ -51,9 +52,7 @@ function PeriodHeading({ period }: { period: Period }): ReactElement {
   const { t, i18n } = useTranslation('library');
   return (
     <SectionHeading>
-      {typeof period === 'number'
-        ? new Date(period).toLocaleDateString(i18n.language, { month: 'long', year: 'numeric' })
-        : t(`periods.${period}`)}
+      {typeof period === 'number' ? formatDate(period, i18n.language, 'monthAndYear') : t(`periods.${period}`)}
     </SectionHeading>
   );
 }

@@ -12,6 +12,7 @@ import { useDeleteItem } from '@/hooks/useDeleteItem';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useRetryItem } from '@/hooks/useRetryItem';
 import { useThumbnailUri } from '@/hooks/useThumbnailUri';
+import { formatDate } from '@/lib/formatDate';
 import type { Period } from '@/services/library/libraryEntries';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 import type { Item } from '@/types/item';
@@ -36,10 +37,10 @@ export const ItemRow = memo(function ItemRow({ item, period, onOpenMenu }: ItemR
   const deleteItem = useDeleteItem();
   const retryItem = useRetryItem();
   const isFailed = item.status === 'failed';
-  const dateFormat: Intl.DateTimeFormatOptions =
+  const dateText =
     period === 'today' || period === 'yesterday'
-      ? { hour: 'numeric', minute: '2-digit' }
-      : { day: 'numeric', month: 'short' };
+      ? t('time', { time: formatDate(item.createdAt, i18n.language, 'time') })
+      : formatDate(item.createdAt, i18n.language, 'dayAndMonth');
 
   return (
     <SwipeToDelete recyclingKey={item.id} onDelete={() => deleteItem(item.id)}>
@@ -64,10 +65,7 @@ export const ItemRow = memo(function ItemRow({ item, period, onOpenMenu }: ItemR
               <AppText variant="bodyStrong" numberOfLines={2}>
                 {item.title}
               </AppText>
-              <ItemCaption
-                sourceType={item.sourceType}
-                detail={new Date(item.createdAt).toLocaleString(i18n.language, dateFormat)}
-              />
+              <ItemCaption sourceType={item.sourceType} detail={dateText} />
               <ItemStatusLine
                 item={item}
                 style={{ marginRight: (isFailed ? 2 : 1) * TOUCH_TARGET_SIZE - CARD_PADDING }}

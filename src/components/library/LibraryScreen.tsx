@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useImportActions, useIncomingShares } from '@/hooks/useImportSource';
-import { useLibraryItems, useLibrarySearch } from '@/hooks/useLibraryItems';
+import { useLibraryItems, useLibrarySearch, usePreloadTranscripts } from '@/hooks/useLibraryItems';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { EmptyLibrary } from './EmptyLibrary';
@@ -22,6 +22,7 @@ export function LibraryScreen(): ReactElement {
   const { openImport } = useImportActions();
   const [query, setQuery] = useState('');
   const search = useLibrarySearch(items, query);
+  const preloadTranscripts = usePreloadTranscripts();
   useIncomingShares();
 
   function renderContent(): ReactElement {
@@ -36,12 +37,12 @@ export function LibraryScreen(): ReactElement {
       </TabHeader>
       {(items.length > 0 || query !== '') && (
         <View style={styles.search}>
-          <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
+          <SearchField label={t('search.label')} value={query} onChangeText={setQuery} onFocus={preloadTranscripts} />
         </View>
       )}
       <View style={styles.content}>
         {renderContent()}
-        <FloatingButton icon="add" label={t('add')} onPress={() => openImport(null)} />
+        {!search && <FloatingButton icon="add" label={t('add')} onPress={() => openImport(null)} />}
       </View>
       <AdBanner />
     </Screen>

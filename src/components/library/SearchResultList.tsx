@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import type { LibrarySearch } from '@/hooks/useLibraryItems';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
@@ -45,6 +44,6 @@ export function SearchResultList({ search, onClear }: { search: LibrarySearch; o
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { paddingHorizontal: SCREEN_MARGIN },
   count: { paddingVertical: SPACING.md },
 });

@@ -9,7 +9,9 @@ import { HighlightedText } from '@/components/ui/HighlightedText';
 import { PressableView } from '@/components/ui/PressableView';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { ThumbnailFrame } from '@/components/ui/ThumbnailFrame';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useThumbnailUri } from '@/hooks/useThumbnailUri';
+import { formatDate } from '@/lib/formatDate';
 import { findMatchRanges } from '@/lib/searchText';
 import { formatTimestamp } from '@/lib/time';
 import { createSnippet, type SearchResult } from '@/services/library/libraryEntries';
@@ -24,6 +26,7 @@ export const SearchResultRow = memo(function SearchResultRow({
 }: SearchResult & { query: string }): ReactElement {
   const { i18n } = useTranslation();
   const thumbnailUri = useThumbnailUri(item);
+  const isNarrow = useIsNarrowWindow();
   const moment = transcriptMatch && { startMs: transcriptMatch.startMs, query: query.trim() };
   return (
     <PressableView
@@ -39,10 +42,7 @@ export const SearchResultRow = memo(function SearchResultRow({
             text={item.title}
             ranges={findMatchRanges(item.title, query)}
           />
-          <ItemCaption
-            sourceType={item.sourceType}
-            detail={new Date(item.createdAt).toLocaleDateString(i18n.language, { dateStyle: 'medium' })}
-          />
+          <ItemCaption sourceType={item.sourceType} detail={formatDate(item.createdAt, i18n.language, 'fullDate')} />
         </View>
       </View>
       {transcriptMatch && (
@@ -52,7 +52,11 @@ export const SearchResultRow = memo(function SearchResultRow({
             <View>
               <StatusChip tone="primary" icon="play" label={formatTimestamp(transcriptMatch.startMs)} />
             </View>
-            <HighlightedText numberOfLines={3} style={styles.fill} {...createSnippet(transcriptMatch.excerpt, query)} />
+            <HighlightedText
+              numberOfLines={isNarrow ? 5 : 3}
+              style={styles.fill}
+              {...createSnippet(transcriptMatch.excerpt, query)}
+            />
           </View>
         </>
       )}

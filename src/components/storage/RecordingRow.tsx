@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { ItemCaption } from '@/components/library/ItemCaption';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { ThumbnailFrame } from '@/components/ui/ThumbnailFrame';
 import type { StoredRecording } from '@/hooks/useStorageUsage';
 import { useThumbnailUri } from '@/hooks/useThumbnailUri';
 import { formatBytes } from '@/lib/formatBytes';
 import { canRemoveMedia } from '@/services/library/itemRemoval';
-import { SPACING } from '@/theme';
 
 export function RecordingRow({ item, bytes, onRemove }: StoredRecording & { onRemove(): void }): ReactElement {
   const { t, i18n } = useTranslation('library');
+  const isRemovable = canRemoveMedia(item);
   return (
     <Card style={styles.card}>
       <ThumbnailFrame uri={useThumbnailUri(item)} seed={item.id} width={60} />
@@ -24,18 +24,20 @@ export function RecordingRow({ item, bytes, onRemove }: StoredRecording & { onRe
           {item.title}
         </AppText>
         <ItemCaption sourceType={item.sourceType} detail={formatBytes(bytes, i18n.language)} />
+        {!isRemovable && (
+          <View style={styles.status}>
+            <StatusChip tone="neutral" label={t('storage.inUse')} />
+          </View>
+        )}
       </View>
-      {canRemoveMedia(item) ? (
-        <Button
-          isCompact
-          variant="text"
-          label={t('storage.remove')}
-          aria-label={t('storage.removeItem', { title: item.title })}
+      {isRemovable && (
+        <IconButton
+          icon="trash-outline"
+          size={22}
+          color="primary"
+          label={t('storage.removeItem', { title: item.title })}
           onPress={onRemove}
-          style={styles.button}
         />
-      ) : (
-        <StatusChip tone="neutral" label={t('storage.inUse')} />
       )}
     </Card>
   );
@@ -44,5 +46,5 @@ export function RecordingRow({ item, bytes, onRemove }: StoredRecording & { onRe
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 10, marginBottom: 10, padding: 10 },
   texts: { flex: 1 },
-  button: { paddingHorizontal: SPACING.xs },
+  status: { flexDirection: 'row', marginTop: 4 },
 });

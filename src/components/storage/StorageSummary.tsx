@@ -31,10 +31,14 @@ export function StorageSummary({ usage }: { usage: StorageUsage }): ReactElement
       <AppText variant="captionStrong" color="onSurfaceVariant">
         {freeText}
       </AppText>
-      <DashedDivider style={styles.spaced} />
-      <AppText variant="caption" color="onSurfaceVariant">
-        {t('storage.explanation')}
-      </AppText>
+      {recordings.length > 0 && (
+        <>
+          <DashedDivider style={styles.spaced} />
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('storage.explanation')}
+          </AppText>
+        </>
+      )}
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { ARTWORK_COLORS } from '@/theme';
 
 const BAR_COUNT = 11;
+const BAR_WIDTH = 5;
 const PALETTES = [
   { background: ARTWORK_COLORS.violet, bar: ARTWORK_COLORS.violetLight },
   { background: ARTWORK_COLORS.teal, bar: ARTWORK_COLORS.yellow },
@@ -15,24 +16,16 @@ const PALETTES = [
 export function WaveformArtwork({ seed }: { seed: string }): ReactElement {
   const seedNumber = [...seed].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   const palette = PALETTES[seedNumber % PALETTES.length] ?? PALETTES[0];
-  const barHeights = Array.from({ length: BAR_COUNT }, (_, index) => {
+  // One path draws every bar, because each SVG element is a native view in each row of a list.
+  const barCommands = Array.from({ length: BAR_COUNT }, (_, index) => {
     const envelope = Math.sin((Math.PI * (index + 1)) / (BAR_COUNT + 1));
-    return 8 + 48 * envelope * (0.3 + 0.7 * Math.abs(Math.sin(seedNumber + index * 1.9)));
+    const length = 3 + 48 * envelope * (0.3 + 0.7 * Math.abs(Math.sin(seedNumber + index * 1.9)));
+    return `M${35 + index * 9} ${43 - length / 2}v${length}`;
   });
   return (
     <Svg aria-hidden width="100%" height="100%" viewBox="0 0 160 90" preserveAspectRatio="xMidYMid slice">
       <Rect width={160} height={90} fill={palette.background} />
-      {barHeights.map((height, index) => (
-        <Rect
-          key={index}
-          x={32.5 + index * 9}
-          y={43 - height / 2}
-          width={5}
-          height={height}
-          rx={2.5}
-          fill={palette.bar}
-        />
-      ))}
+      <Path d={barCommands.join('')} stroke={palette.bar} strokeWidth={BAR_WIDTH} strokeLinecap="round" />
     </Svg>
   );
 }

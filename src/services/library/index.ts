@@ -1,4 +1,5 @@
-import { searchTranscripts, type TranscriptMatch } from '@/db/searchIndex';
+import { preloadSearchDocuments, searchTranscripts, type TranscriptMatch } from '@/db/searchIndex';
+import { throwIfAborted } from '@/lib/appError';
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { Unsubscribe } from '@/types/store';
 
@@ -9,8 +10,10 @@ import { createItemRemoval, type ItemRemoval } from './itemRemoval';
 import { createPipeline, type Pipeline } from './pipeline';
 
 export interface Library extends ItemRemoval {
-  /** Returns the first occurrence of `query` in each transcript, by item ID. */
-  searchTranscripts(query: string): Promise<Map<string, TranscriptMatch>>;
+  /** Returns the first occurrence of `query` in each transcript, by item ID. Throws `cancelled`. */
+  searchTranscripts(query: string, signal: AbortSignal): Promise<Map<string, TranscriptMatch>>;
+  /** Makes the next search faster. A failure is only logged. */
+  preloadTranscripts(): void;
   /** Returns the size of each item's files, by item ID. */
   measureStorage(): Promise<Map<string, number>>;
 }
@@ -25,6 +28,7 @@ export interface LibraryServices {
 export async function createLibraryServices(dependencies: LibraryDependencies): Promise<LibraryServices> {
   const { adapters, database } = dependencies;
   const enqueueFileTask = createSerialQueue();
+  const enqueueSearch = createSerialQueue();
   const pipeline = createPipeline(dependencies);
   const removal = createItemRemoval(dependencies, pipeline, enqueueFileTask);
 
@@ -33,7 +37,17 @@ export async function createLibraryServices(dependencies: LibraryDependencies): 
     pipeline,
     library: {
       ...removal,
-      searchTranscripts: (query) => searchTranscripts(database, query),
+      // Each keystroke aborts the previous search, so that only the running scan delays the latest one.
+      searchTranscripts: (query, signal) =>
+        enqueueSearch(() => {
+          throwIfAborted(signal);
+          return searchTranscripts(database, query);
+        }),
+      preloadTranscripts() {
+        preloadSearchDocuments(database).catch((error: unknown) =>
+          adapters.logError('The search documents were not preloaded.', error),
+        );
+      },
       measureStorage: () => measureItemDirectories(adapters.files),
     },
     startLibraryServices() {

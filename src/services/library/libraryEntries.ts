@@ -1,11 +1,16 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { subDays } from 'date-fns/subDays';
 
 import type { TranscriptMatch } from '@/db/searchIndex';
 import { findMatchRanges, foldQuery, foldText, type TextRange } from '@/lib/searchText';
 import type { Item } from '@/types/item';
 
-const RECENT_DAY_COUNT = 7;
+const RECENT_PERIODS = [
+  { period: 'today', daysAgo: 0 },
+  { period: 'yesterday', daysAgo: 1 },
+  { period: 'lastWeek', daysAgo: 6 },
+] as const;
 /** The characters of a snippet before its match. A longer lead would push the match past the visible lines. */
 const SNIPPET_LEAD_LENGTH = 32;
 
@@ -19,20 +24,26 @@ export interface SearchResult {
   transcriptMatch: TranscriptMatch | null;
 }
 
-function getPeriod(createdAt: number, now: number): Period {
-  const dayCount = differenceInCalendarDays(now, createdAt);
-  if (dayCount <= 0) return 'today';
-  if (dayCount === 1) return 'yesterday';
-  return dayCount < RECENT_DAY_COUNT ? 'lastWeek' : startOfMonth(createdAt).getTime();
+/** Returns the period that contains `createdAt`, and its first millisecond. */
+function findPeriod(createdAt: number, now: number): { period: Period; startMs: number } {
+  for (const { period, daysAgo } of RECENT_PERIODS) {
+    const startMs = startOfDay(subDays(now, daysAgo)).getTime();
+    if (createdAt >= startMs) return { period, startMs };
+  }
+  const startMs = startOfMonth(createdAt).getTime();
+  return { period: startMs, startMs };
 }
 
 /** Inserts a heading before the first item of each period. `items` are sorted newest first. */
 export function groupByPeriod(items: Item[], now: number): LibraryEntry[] {
   const entries: LibraryEntry[] = [];
+  let section: ReturnType<typeof findPeriod> | null = null;
   for (const item of items) {
-    const period = getPeriod(item.createdAt, now);
-    if (entries.at(-1)?.period !== period) entries.push({ kind: 'heading', period });
-    entries.push({ kind: 'item', period, item });
+    if (section === null || item.createdAt < section.startMs) {
+      section = findPeriod(item.createdAt, now);
+      entries.push({ kind: 'heading', period: section.period });
+    }
+    entries.push({ kind: 'item', period: section.period, item });
   }
   return entries;
 }
