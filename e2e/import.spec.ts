@@ -153,6 +153,14 @@ test('a share replaces an open photo picker instead of stacking a second sheet o
   await expect(page).toHaveURL('/');
 });
 
+test('a share opens the sheet from the screen of an item', async ({ page, t }) => {
+  await importSampleFile(page, t, SHORT_SAMPLE);
+
+  await page.evaluate(() => window.previewShare({ kind: 'text', text: 'No link' }));
+
+  await expect(page.getByText(t('import:link.invalid'))).toBeVisible();
+});
+
 test('a file shared from another app is imported', async ({ page, t }) => {
   const file = { uri: `${SAMPLE_LINK}supply-and-demand.mp4`, name: 'Week 3.MP4' };
 
@@ -160,6 +168,19 @@ test('a file shared from another app is imported', async ({ page, t }) => {
 
   await waitForItemStatus(page, await submitImport(page, t), 'ready');
   await expect(page.getByRole('heading', { name: 'Week 3', exact: true })).toBeVisible();
+});
+
+test('a copy that fails after the sheet was left with Back is still reported', async ({ page, t }) => {
+  await setPreviewOptions(page, { isCopyHeld: true });
+  await chooseFile(page, t, { sampleName: SHORT_SAMPLE });
+  await page.getByRole('button', { name: t('import:submit'), exact: true }).click();
+  await expect(page.getByText(t('import:copying'))).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText(t('import:copying'))).toBeHidden();
+
+  await setPreviewOptions(page, { freeBytes: 0, isCopyHeld: false });
+
+  await expect(page.getByText(t('errors:codes.not_enough_storage.title'))).toBeVisible();
 });
 
 test('the chosen spoken language is stored with the item', async ({ page, t }) => {

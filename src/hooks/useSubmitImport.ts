@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { toFailure } from '@/lib/appError';
@@ -8,9 +8,11 @@ import { getChargeMinutes } from '@/lib/time';
 import type { ImportPreview } from '@/services/library/importer';
 import type { Failure } from '@/types/errors';
 
+import { useFailureText } from './useFailureText';
 import { useIsPro } from './useIsPro';
 import { useOpenPaywall } from './useOpenPaywall';
 import { useServices } from './useServices';
+import { useShowSnackbar } from './useSnackbar';
 import { useUsage } from './useUsage';
 
 export interface ImportSubmission {
@@ -23,10 +25,17 @@ export interface ImportSubmission {
 export function useSubmitImport(preview: ImportPreview | null, requestedLang: string | null): ImportSubmission {
   const { importer, usage } = useServices();
   const openPaywall = useOpenPaywall();
+  const navigation = useNavigation();
+  const showSnackbar = useShowSnackbar();
+  const getFailureText = useFailureText();
   // Another device can have used minutes. If the request fails, the last known count applies.
   useQuery({ queryKey: ['importUsage'], queryFn: () => usage.refresh().then(() => null), gcTime: 0 });
   const { mutate, isPending, error, variables } = useMutation({
     mutationFn: (submittedPreview: ImportPreview) => importer.createItem(submittedPreview, requestedLang),
+    onError(cause) {
+      // Android's back button closes the sheet during a copy, which continues.
+      if (!navigation.isFocused()) showSnackbar({ text: getFailureText(toFailure(cause)).title });
+    },
   });
 
   function createItem(submittedPreview: ImportPreview): void {
