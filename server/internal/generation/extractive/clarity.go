@@ -130,14 +130,15 @@ func countRestarts(tokens []lexicon.Token) float64 {
 	return count
 }
 
-// isWordFragment matches a stray letter and the first of two identical words.
+// isWordFragment matches a stray letter, and a word that the next one repeats, as in "I I'm".
 func isWordFragment(previous, token, next lexicon.Token) bool {
 	if token.Is(lexicon.Number | lexicon.Punctuation | lexicon.Unspaced | lexicon.Repeatable) {
 		return false
 	}
 	isStrayLetter := len(token.Text) == 1 && !token.Is(lexicon.Stop) && (previous.Text == "" || token.Is(lexicon.Common) && next.HasSpaceBefore)
 	isStutter := token.Is(lexicon.Stop) && strings.HasPrefix(next.Word, token.Word+"'")
-	return isStrayLetter || isStutter || token.Word == next.Word && !token.Is(lexicon.Capitalized)
+	isDoubled := token.Word == next.Word && !token.Is(lexicon.Capitalized)
+	return isStrayLetter || isStutter || isDoubled
 }
 
 // isAbandonedPhrase matches an article or preposition whose noun is missing, as in "the if" and "with, we".

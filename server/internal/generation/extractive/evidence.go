@@ -123,6 +123,6 @@ func (span phraseSpan) isDefinition() bool {
 
 // isPluralForm recognizes the plural "-s" of English and the western Romance languages, and the Latin "-ae".
 func isPluralForm(word string) bool {
-	return strings.HasSuffix(word, "ae") || strings.HasSuffix(word, "s") &&
-		!strings.HasSuffix(word, "ss") && !strings.HasSuffix(word, "is") && !strings.HasSuffix(word, "us")
+	isSingular := strings.HasSuffix(word, "ss") || strings.HasSuffix(word, "is") || strings.HasSuffix(word, "us")
+	return strings.HasSuffix(word, "ae") || (strings.HasSuffix(word, "s") && !isSingular)
 }

@@ -123,12 +123,12 @@ func selectDistinctPhrases(ranked []rankedPhrase, limit int, isEligible func(*ph
 func (phrase *phrase) isRelated(other *phrase) bool {
 	startsAlike := countSharedPrefixCharacters(phrase.tokens[0].Word, other.tokens[0].Word) >= relatedPrefixLength
 	// Stemmers leave the plural of an acronym unchanged.
-	isSameWord := strings.TrimSuffix(phrase.lastWord, "s") == strings.TrimSuffix(other.lastWord, "s")
+	isSameWord := !phrase.tokens[0].Is(lexicon.Unspaced) && strings.TrimSuffix(phrase.lastWord, "s") == strings.TrimSuffix(other.lastWord, "s")
 	text, otherText := phrase.getText(), other.getText()
 	// Katakana compounds have no boundary between their words.
 	isNested := strings.ContainsFunc(text, isChineseOrJapanese) &&
 		(strings.Contains(text, otherText) || strings.Contains(otherText, text))
-	return startsAlike || isSameWord && !phrase.tokens[0].Is(lexicon.Unspaced) || isNested || phrase.key == other.key || sharesTerm(phrase.tokens, other.tokens)
+	return startsAlike || isSameWord || isNested || phrase.key == other.key || sharesTerm(phrase.tokens, other.tokens)
 }
 
 func listPhraseTexts(phrases []rankedPhrase) []string {

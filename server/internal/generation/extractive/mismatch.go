@@ -39,13 +39,3 @@ func (document *document) isInOtherLanguage(message string, query query) bool {
 func isFunctionWord(token lexicon.Token) bool {
 	return token.Is(lexicon.Stop|framingClasses|lexicon.Reason) && !token.Is(lexicon.Punctuation)
 }
-
-func countMatches(tokens []lexicon.Token, isMatch func(lexicon.Token) bool) int {
-	count := 0
-	for _, token := range tokens {
-		if isMatch(token) {
-			count++
-		}
-	}
-	return count
-}

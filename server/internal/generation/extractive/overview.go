@@ -35,15 +35,15 @@ func (document *document) selectOverview() []int {
 	firstIndex, hasIntroduction := document.findIntroduction()
 	if !hasIntroduction {
 		firstIndex = slices.Index(scores, slices.Max(scores))
+		if len(scores) < shortRecordingSentenceCount {
+			return []int{firstIndex}
+		}
 	}
 	document.discountRedundancy(scores, firstIndex, maximumKeyPointCount)
 	for index := range scores {
 		if document.sentences[firstIndex].wordCount+document.sentences[index].wordCount > maximumOverviewWordCount {
 			scores[index] = 0
 		}
-	}
-	if !hasIntroduction && len(scores) < shortRecordingSentenceCount {
-		return []int{firstIndex}
 	}
 	return append([]int{firstIndex}, document.selectSentences(scores, 1)...)
 }
@@ -79,9 +79,7 @@ func (document *document) findIntroduction() (sentenceIndex int, isFound bool) {
 		if sentence.wordOffset > min(maximumIntroductionWordOffset, maximumIntroductionShare*document.wordCount) {
 			break
 		}
-		isReadable := sentence.wordCount <= maximumClearWordCount && sentence.boundaryConfidence >= unmarkedEndConfidence &&
-			!isIncomplete(sentence.tokens) && countRestarts(sentence.tokens) == 0 && !sentence.tokens[0].Is(lexicon.Auxiliary)
-		if !isReadable || !sentence.hasClass(lexicon.Introduction) || !slices.ContainsFunc(sentence.termIDs, document.isSubjectTerm) {
+		if !sentence.canIntroduce() || !slices.ContainsFunc(sentence.termIDs, document.isSubjectTerm) {
 			continue
 		}
 		score := document.measureCentrality(sentence) * math.Pow(personalFactor, countExpressions(sentence.tokens, lexicon.Personal))
@@ -90,6 +88,15 @@ func (document *document) findIntroduction() (sentenceIndex int, isFound bool) {
 		}
 	}
 	return sentenceIndex, bestScore > 0
+}
+
+// canIntroduce reports whether the sentence has an introductory phrase and is a whole, fluent statement.
+func (sentence *sentence) canIntroduce() bool {
+	tokens := sentence.tokens
+	// "This lecture ..." refers to nothing earlier.
+	isDependent := tokens[0].Is(lexicon.Auxiliary) || (tokens[0].Is(lexicon.Anaphor) && !tokens[0].Is(lexicon.Introduction|lexicon.Deictic))
+	return sentence.hasClass(lexicon.Introduction) && sentence.wordCount <= maximumClearWordCount &&
+		sentence.boundaryConfidence >= unmarkedEndConfidence && !isDependent && !isIncomplete(tokens) && countRestarts(tokens) == 0
 }
 
 func (document *document) isSubjectTerm(termID int) bool {

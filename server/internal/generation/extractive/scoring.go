@@ -25,6 +25,9 @@ const (
 	monologueRadius    = 3
 	monologueWordCount = 14
 	monologueExponent  = 0.6
+	// A segment longer than a caption is an uninterrupted turn. A score grows with its length up to longTurnWordCount.
+	captionWordCount  = 20
+	longTurnWordCount = 40
 )
 
 // Each factor multiplies the score of a sentence that has the named property (Edmundson's cue and heading features).
@@ -105,8 +108,10 @@ func (sentence *sentence) weighDefinition() float64 {
 	return weight
 }
 
+// getMonologueFactor favours a sentence in continuous speech over one in an exchange of short turns.
 func (document *document) getMonologueFactor(sentenceIndex int) float64 {
 	start, end := max(0, sentenceIndex-monologueRadius), min(len(document.sentences), sentenceIndex+monologueRadius+1)
 	meanWordCount := document.countWordsBetween(start, end) / float64(end-start)
-	return math.Pow(min(1, meanWordCount/monologueWordCount), monologueExponent)
+	turnWordCount := min(max(document.sentences[sentenceIndex].segmentWordCount, captionWordCount), longTurnWordCount)
+	return math.Pow(min(1, meanWordCount/monologueWordCount), monologueExponent) * turnWordCount / longTurnWordCount
 }

@@ -19,25 +19,28 @@ type timedText struct {
 	segments []transcript.Segment
 	// offsets holds the byte offset in text at which each segment starts.
 	offsets []int
+	// wordCounts holds the number of space-separated words in each segment.
+	wordCounts []int
 }
 
 func joinSegments(segments []transcript.Segment) timedText {
 	var builder strings.Builder
-	offsets := make([]int, len(segments))
+	offsets, wordCounts := make([]int, len(segments)), make([]int, len(segments))
 	for index, segment := range segments {
 		text := segment.Text
 		// The pattern is slow, and most segments have none of its characters.
 		if strings.ContainsAny(text, "[(♪♫>:") || strings.HasPrefix(text, "-") {
 			text = annotationPattern.ReplaceAllString(text, " ")
 		}
-		text = strings.Join(strings.Fields(text), " ")
+		words := strings.Fields(text)
+		text, wordCounts[index] = strings.Join(words, " "), len(words)
 		if isSpaceRequired(builder.String(), text) {
 			builder.WriteByte(' ')
 		}
 		offsets[index] = builder.Len()
 		builder.WriteString(text)
 	}
-	return timedText{text: builder.String(), segments: segments, offsets: offsets}
+	return timedText{text: builder.String(), segments: segments, offsets: offsets, wordCounts: wordCounts}
 }
 
 func (joined timedText) getSegmentIndex(token lexicon.Token) int {

@@ -16,6 +16,8 @@ type sentence struct {
 	phrases                        []phraseOccurrence
 	segmentIndex, lastSegmentIndex int
 	wordCount                      float64
+	// segmentWordCount is the length of the segment in which the sentence starts.
+	segmentWordCount float64
 	// wordOffset is the number of words before the sentence.
 	wordOffset float64
 	// transitionScore is the evidence from pauses and cue words that the sentence starts a topic.

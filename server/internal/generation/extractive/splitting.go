@@ -36,6 +36,7 @@ func (joined timedText) listSentences(words *lexicon.Lexicon, cleanSentence func
 			}
 			next.segmentIndex = joined.getSegmentIndex(next.tokens[0])
 			next.lastSegmentIndex = joined.getSegmentIndex(next.tokens[len(next.tokens)-1])
+			next.segmentWordCount = float64(joined.wordCounts[next.segmentIndex])
 			result = append(result, next)
 		}
 	}

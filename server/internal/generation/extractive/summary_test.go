@@ -65,6 +65,16 @@ func TestOverviewStartsWithTheSpeakersIntroduction(t *testing.T) {
 	assert.Regexp(t, `^Today we look at how volcanoes, glaciers and wind form landscapes\. `, summary.Overview)
 }
 
+func TestKeyPointFromALongTurnScoresHigher(t *testing.T) {
+	const text = "Sticky magma traps the gas until the volcano explodes."
+	turn := text + strings.Repeat(" Glaciers carve deep valleys into the bedrock.", 5)
+
+	alone := newDocument(newSource("en", strings.SplitAfter(turn, ".")...).Transcript).scoreSentences()
+	inTurn := newDocument(newSource("en", turn).Transcript).scoreSentences()
+
+	assert.Greater(t, inTurn[0], alone[0])
+}
+
 func TestOverviewIsShort(t *testing.T) {
 	summary := summarizeSource(t, newLecture(t), 0)
 

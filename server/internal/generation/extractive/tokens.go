@@ -43,6 +43,16 @@ func countExpressions(tokens []lexicon.Token, class lexicon.Class) float64 {
 	return count
 }
 
+func countMatches(tokens []lexicon.Token, isMatch func(lexicon.Token) bool) int {
+	count := 0
+	for _, token := range tokens {
+		if isMatch(token) {
+			count++
+		}
+	}
+	return count
+}
+
 func containsClass(tokens []lexicon.Token, class lexicon.Class) bool {
 	return slices.ContainsFunc(tokens, func(token lexicon.Token) bool { return token.Is(class) })
 }
