@@ -12,6 +12,7 @@ import {
   requestSignInLink,
 } from './support/account';
 import { addReadyItem } from './support/accountMedia';
+import { API_URL } from './support/environment';
 import { expect, test, type Translate } from './support/fixtures';
 import { SHORT_SAMPLE } from './support/importMedia';
 import { launchApp, launchAsGuest, openTab, setPreviewOptions, setUsage } from './support/preview';
@@ -53,6 +54,7 @@ test('a link that is used twice is refused with a way to get a new one', async (
   await expect(page.getByRole('heading', { name: t('library:title') })).toBeVisible();
 
   await openSignInLink(page, link);
+  await getButton(page, t('account:verify.confirm')).click();
   await getButton(page, t('account:email.sendNew')).click();
 
   await expect.poll(async () => (await readSignInLink(page, email)).href).not.toBe(link.href);
@@ -60,11 +62,22 @@ test('a link that is used twice is refused with a way to get a new one', async (
 
 test('Back from an expired link that launched the app opens Sign-in', async ({ page, t }) => {
   await page.goto('/auth/verify?token=expired');
+  await getButton(page, t('account:verify.confirm')).click();
   await expect(getButton(page, t('account:email.sendNew'))).toBeVisible();
 
   await getButton(page, t('back')).click();
 
   await expect(getButton(page, t('account:signIn.guest'))).toBeVisible();
+});
+
+test('a link that this phone did not request signs in after a confirmation', async ({ page, t }) => {
+  const email = createEmailAddress();
+  await page.request.post(`${API_URL}/auth/email`, { data: { email, uiLang: 'en' } });
+  await openSignInLink(page, await readSignInLink(page, email));
+
+  await getButton(page, t('account:verify.confirm')).click();
+
+  await expect(page.getByRole('heading', { name: t('library:title') })).toBeVisible();
 });
 
 test('Apple signs in on iOS', async ({ page, t }) => {

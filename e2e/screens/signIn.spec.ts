@@ -57,9 +57,16 @@ test('link expired', async ({ page, t }) => {
   await captureScreen(page, 'sign-in-link-expired');
 });
 
+test('link not requested on this phone', async ({ page, t }) => {
+  await page.goto('/auth/verify?token=unknown');
+  await expect(getButton(page, t('account:verify.confirm'))).toBeVisible();
+  await captureScreen(page, 'sign-in-link-confirmation');
+});
+
 test('verifying', async ({ page, t }) => {
   await page.route(`${API_URL}/auth/verify`, () => undefined);
   await page.goto('/auth/verify?token=held');
+  await getButton(page, t('account:verify.confirm')).click();
   await expect(page.getByText(t('account:verify.message'))).toBeVisible();
   await captureScreen(page, 'sign-in-verifying');
 });
