@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -9,12 +9,15 @@ import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useServices } from '@/hooks/useServices';
 import { CONTROL_HEIGHT, RADIUS, SCREEN_MARGIN, SPACING, useColors } from '@/theme';
 
+const MAX_FONT_SCALE_WITH_PLACEHOLDER = 1.3;
+
 /** Renders nothing for Pro. */
 export function AdBanner(): ReactElement | null {
   const { t } = useTranslation('paywall');
   const colors = useColors();
   const { AdContent } = useServices().adapters;
   const openPaywall = useOpenPaywall();
+  const hasPlaceholder = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_PLACEHOLDER && !AdContent;
   if (useIsPro()) return null;
 
   return (
@@ -28,9 +31,8 @@ export function AdBanner(): ReactElement | null {
         </AppText>
       </View>
       <View style={styles.content}>
-        {AdContent ? (
-          <AdContent />
-        ) : (
+        {AdContent && <AdContent />}
+        {hasPlaceholder && (
           <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {t('ad.placeholder')}
           </AppText>
