@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { useItemScreen } from '@/hooks/useItemScreen';
@@ -12,14 +12,17 @@ export function useCompactPlayerOnScroll(): (event: NativeSyntheticEvent<NativeS
   const { item, viewStore } = useItemScreen();
   const previousOffset = useRef(0);
 
-  return ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-    // Content that fits beside a compact player would jump back to its top and restore the player at once.
-    const isLongContent = contentSize.height - layoutMeasurement.height > MAX_PLAYER_HEIGHT;
-    const hasMoved = contentOffset.y !== previousOffset.current;
-    const hasReturnedToTop = contentOffset.y <= 0 && previousOffset.current > 0;
-    previousOffset.current = contentOffset.y;
-    if (hasMoved && isLongContent && contentOffset.y > SHRINK_OFFSET) viewStore.setState({ isPlayerCompact: true });
-    // The status card of an unfinished item needs the room.
-    if (hasReturnedToTop && item.status === 'ready') viewStore.setState({ isPlayerCompact: false });
-  };
+  return useCallback(
+    ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+      // Content that fits beside a compact player would jump back to its top and restore the player at once.
+      const isLongContent = contentSize.height - layoutMeasurement.height > MAX_PLAYER_HEIGHT;
+      const hasMoved = contentOffset.y !== previousOffset.current;
+      const hasReturnedToTop = contentOffset.y <= 0 && previousOffset.current > 0;
+      previousOffset.current = contentOffset.y;
+      if (hasMoved && isLongContent && contentOffset.y > SHRINK_OFFSET) viewStore.setState({ isPlayerCompact: true });
+      // The status card of an unfinished item needs the room.
+      if (hasReturnedToTop && item.status === 'ready') viewStore.setState({ isPlayerCompact: false });
+    },
+    [item.status, viewStore],
+  );
 }

@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { DirectionStyles } from '@/components/item/directionStyles';
+import { useIsLargeText } from '@/components/item/useIsLargeText';
 import { AppText } from '@/components/ui/AppText';
-import { HighlightedText } from '@/components/ui/HighlightedText';
 import { PressableView } from '@/components/ui/PressableView';
 import { formatTimestamp } from '@/lib/time';
-import type { Highlight } from '@/services/notes/transcriptSearch';
 import { SPACING, TOUCH_TARGET_SIZE, useColors } from '@/theme';
 import type { Segment } from '@/types/item';
+
+import { SegmentText } from './SegmentText';
 
 const TIME_CHARACTER_WIDTH = 7;
 
 interface SegmentRowProps {
   segment: Segment;
+  segmentIndex: number;
   isActive: boolean;
-  highlights: Highlight[];
-  /** The index in `highlights` of the search's current match, or -1. */
-  currentHighlightIndex: number;
   /** The character count of the transcript's longest timestamp. */
   timeLength: number;
   direction: DirectionStyles;
@@ -26,12 +25,11 @@ interface SegmentRowProps {
   onEdit?(segment: Segment): void;
 }
 
-/** Memoized, so that a keystroke or a step of playback renders only the rows that change. */
+/** Memoized, so that a step of playback renders only the rows that change. */
 export const SegmentRow = memo(function SegmentRow({
   segment,
+  segmentIndex,
   isActive,
-  highlights,
-  currentHighlightIndex,
   timeLength,
   direction,
   onPress,
@@ -40,6 +38,7 @@ export const SegmentRow = memo(function SegmentRow({
   const { t } = useTranslation('item');
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const editSegment = onEdit && (() => onEdit(segment));
 
   return (
@@ -49,7 +48,11 @@ export const SegmentRow = memo(function SegmentRow({
       onAccessibilityAction={editSegment}
       onPress={() => onPress(segment)}
       onLongPress={editSegment}
-      style={[styles.row, direction.row, isActive && { backgroundColor: colors.primaryContainer }]}
+      style={[
+        styles.row,
+        !isLargeText && [styles.columns, direction.row],
+        isActive && { backgroundColor: colors.primaryContainer },
+      ]}
     >
       <AppText
         variant="label"
@@ -58,14 +61,8 @@ export const SegmentRow = memo(function SegmentRow({
       >
         {formatTimestamp(segment.startMs)}
       </AppText>
-      <View style={styles.texts}>
-        <HighlightedText
-          variant="reading"
-          text={segment.text}
-          ranges={highlights}
-          currentRangeIndex={currentHighlightIndex}
-          style={direction.text}
-        />
+      <View style={!isLargeText && styles.texts}>
+        <SegmentText text={segment.text} segmentIndex={segmentIndex} style={direction.text} />
         {segment.originalText !== null && (
           <AppText variant="label" color="onSurfaceVariant">
             {t('transcript.edited')}
@@ -77,7 +74,8 @@ export const SegmentRow = memo(function SegmentRow({
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET_SIZE, gap: SPACING.md, padding: 10, borderRadius: 11 },
+  row: { minHeight: TOUCH_TARGET_SIZE, padding: 10, borderRadius: 11 },
+  columns: { gap: SPACING.md },
   time: { lineHeight: 24 },
   texts: { flex: 1 },
 });

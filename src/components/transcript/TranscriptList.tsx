@@ -11,52 +11,43 @@ import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { useItemScreen, usePlaybackState } from '@/hooks/useItemScreen';
 import { isRightToLeftLang, isRightToLeftText } from '@/lib/textDirection';
 import { formatTimestamp } from '@/lib/time';
-import {
-  getMatchSegmentIndex,
-  listHighlights,
-  type Highlight,
-  type SearchResult,
-} from '@/services/notes/transcriptSearch';
+import { getMatchSegmentIndex } from '@/services/notes/transcriptSearch';
 import { SPACING, useColors } from '@/theme';
 import type { Segment } from '@/types/item';
 
 import { SegmentRow } from './SegmentRow';
 import { SegmentSkeleton } from './SegmentSkeleton';
-import { useScrollToTarget } from './useScrollToTarget';
+import { ActiveSearchContext, type ActiveSearch } from './SegmentText';
+import { useScrollToTarget, type ScrollTarget } from './useScrollToTarget';
 
-const NO_HIGHLIGHTS: Highlight[] = [];
+// The list is memoized, so its props keep their identity while a search is typed.
+const WITHOUT_SCROLL_ANCHORING = { disabled: true };
+const GROWING_FOOTER = <SegmentSkeleton lastLineWidth="60%" />;
+const getSegmentKey = ({ id }: Segment): string => String(id);
 
 interface TranscriptListProps {
   segments: Segment[];
   /** The segment at the playback position. */
   activeIndex: number;
-  search: SearchResult | null;
-  matchIndex: number | null;
+  search: ActiveSearch | null;
   onEditSegment?(segment: Segment): void;
 }
 
 /** Follows the current match during a search, else the playback position, or the newest text before playback. */
-export function TranscriptList({
-  segments,
-  activeIndex,
-  search,
-  matchIndex,
-  onEditSegment,
-}: TranscriptListProps): ReactElement {
+export function TranscriptList({ segments, activeIndex, search, onEditSegment }: TranscriptListProps): ReactElement {
   const { t } = useTranslation('item');
   const colors = useColors();
-  const { item, playback } = useItemScreen();
+  const { item, playback, viewStore } = useItemScreen();
   const isGrowing = item.status === 'transcribing' && !item.isTranscribingAgain;
   const isUnplayed = usePlaybackState((state) => state.positionMs === 0);
   const followedIndex = isGrowing && isUnplayed ? segments.length - 1 : activeIndex;
-  const isOnMatch = search !== null && matchIndex !== null;
-  const targetIndex = isOnMatch ? getMatchSegmentIndex(search, matchIndex) : followedIndex;
-  const resetKey = isOnMatch ? `${matchIndex}:${search.matchLength}` : 'playback';
-  const { listRef, isFollowing, resumeFollowing, listProps } = useScrollToTarget(
-    targetIndex,
-    resetKey,
-    useCompactPlayerOnScroll(),
-  );
+  const target: ScrollTarget = search
+    ? {
+        index: getMatchSegmentIndex(search.result, search.matchIndex),
+        matchKey: `${search.matchIndex}:${search.result.matchLength}`,
+      }
+    : { index: followedIndex, matchKey: null };
+  const { listRef, isFollowing, resumeFollowing, listProps } = useScrollToTarget(target, useCompactPlayerOnScroll());
 
   // The language is unknown until the first transcription is complete.
   const direction = getDirectionStyles(
@@ -67,45 +58,47 @@ export function TranscriptList({
     ({ startMs }: Segment) => {
       Keyboard.dismiss();
       playback.seekTo(startMs);
-      if (!isOnMatch) resumeFollowing();
+      if (viewStore.getState().transcriptQuery === '') resumeFollowing();
     },
-    [playback, isOnMatch, resumeFollowing],
+    [playback, viewStore, resumeFollowing],
   );
 
-  function renderSegment({ item: segment, index }: ListRenderItemInfo<Segment>): ReactElement {
-    const highlights = search ? listHighlights(search, index) : [];
-    return (
+  const timeLength = formatTimestamp(item.durationSec * 1000).length;
+  const renderSegment = useCallback(
+    ({ item: segment, index }: ListRenderItemInfo<Segment>) => (
       <SegmentRow
         segment={segment}
+        segmentIndex={index}
         isActive={index === activeIndex}
-        highlights={highlights.length > 0 ? highlights : NO_HIGHLIGHTS}
-        currentHighlightIndex={highlights.findIndex((highlight) => highlight.matchIndex === matchIndex)}
-        timeLength={formatTimestamp(item.durationSec * 1000).length}
+        timeLength={timeLength}
         direction={direction}
         onPress={seekToSegment}
         onEdit={onEditSegment}
       />
-    );
-  }
+    ),
+    [activeIndex, timeLength, direction, seekToSegment, onEditSegment],
+  );
 
   return (
     <Card style={styles.card}>
-      <FlashList
-        ref={listRef}
-        {...listProps}
-        data={segments}
-        renderItem={renderSegment}
-        keyExtractor={({ id }) => String(id)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        ListFooterComponent={isGrowing ? <SegmentSkeleton lastLineWidth="60%" /> : null}
-      />
-      {!isFollowing && !isOnMatch && (
+      <ActiveSearchContext value={search}>
+        <FlashList
+          ref={listRef}
+          {...listProps}
+          data={segments}
+          renderItem={renderSegment}
+          keyExtractor={getSegmentKey}
+          maintainVisibleContentPosition={WITHOUT_SCROLL_ANCHORING}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          ListFooterComponent={isGrowing ? GROWING_FOOTER : null}
+        />
+      </ActiveSearchContext>
+      {!isFollowing && !search && (
         <View style={styles.followBar}>
           <Button
-            variant="secondary"
+            variant="inverse"
             isCompact
             icon="locate-outline"
             label={t('transcript.follow', { time: formatTimestamp(segments[followedIndex]?.startMs ?? 0) })}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { TabEmptyState } from '@/components/item/TabEmptyState';
 import { TabScrollView } from '@/components/item/TabScrollView';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { useItemScreen, usePlaybackState } from '@/hooks/useItemScreen';
 import { useTranscript, useTranscriptSearch } from '@/hooks/useTranscript';
@@ -32,7 +32,7 @@ export function TranscriptTab(): ReactElement {
   return (
     <TabScrollView>
       {segments && item.status === 'failed' ? (
-        <EmptyState
+        <TabEmptyState
           icon={emptyKey === 'noSpeech' ? 'volume-mute-outline' : 'document-text-outline'}
           title={t(`transcript.${emptyKey}.title`)}
           message={t(`transcript.${emptyKey}.message`)}
@@ -65,6 +65,10 @@ function TranscriptContent({ segments }: { segments: Segment[] }): ReactElement 
   const matchCount = search?.matchOffsets.length ?? 0;
   const unwrappedIndex = search ? findFirstMatchIndex(search, cursor.segmentIndex) + cursor.stepCount : 0;
   const matchIndex = matchCount === 0 ? null : ((unwrappedIndex % matchCount) + matchCount) % matchCount;
+  const activeSearch = useMemo(
+    () => (search && matchIndex !== null ? { result: search, matchIndex } : null),
+    [search, matchIndex],
+  );
   const canEdit = !needsTranscript(item);
 
   // The tab changes by itself when the summary arrives, unless the user is working in the transcript.
@@ -100,8 +104,7 @@ function TranscriptContent({ segments }: { segments: Segment[] }): ReactElement 
       <TranscriptList
         segments={segments}
         activeIndex={activeIndex}
-        search={search}
-        matchIndex={matchIndex}
+        search={activeSearch}
         onEditSegment={canEdit ? setEditedSegment : undefined}
       />
       {editedSegment && (
