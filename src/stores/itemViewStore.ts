@@ -11,6 +11,8 @@ export interface ItemViewState {
   chosenLang: string | null;
   isPlayerCompact: boolean;
   transcriptQuery: string;
+  /** The unsent question, which outlives the chat screen. */
+  chatDraft: string;
 }
 
 export type ItemViewStore = StoreApi<ItemViewState>;
@@ -21,5 +23,6 @@ export function createItemViewStore(): ItemViewStore {
     chosenLang: null,
     isPlayerCompact: false,
     transcriptQuery: '',
+    chatDraft: '',
   }));
 }

@@ -1,16 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
+import { useItemScreen } from '@/hooks/useItemScreen';
 import { SPACING, useColors } from '@/theme';
 import { MAX_CHAT_MESSAGE_LENGTH } from '@/types/notes';
 
 export function ChatInput({ onSend }: { onSend(text: string): void }): ReactElement {
   const { t } = useTranslation(['chat', 'item']);
   const colors = useColors();
-  const [text, setText] = useState('');
+  const { viewStore } = useItemScreen();
+  const text = useStore(viewStore, (state) => state.chatDraft);
+  const setText = (chatDraft: string): void => viewStore.setState({ chatDraft });
   const { length } = text.trim();
   const isTooLong = length > MAX_CHAT_MESSAGE_LENGTH;
   const canSend = length > 0 && !isTooLong;

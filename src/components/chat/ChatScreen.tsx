@@ -1,10 +1,10 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { BottomInset } from '@/components/item/BottomInset';
+import { TabEmptyState } from '@/components/item/TabEmptyState';
 import { TabScrollView } from '@/components/item/TabScrollView';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Screen } from '@/components/ui/Screen';
@@ -23,6 +23,7 @@ export function ChatScreen(): ReactElement {
   const { t } = useTranslation('chat');
   const { item, viewStore } = useItemScreen();
   const scrollRef = useRef<ScrollView>(null);
+  const latestExchangeOffset = useRef(0);
   const isOnline = useIsOnline();
   const exchanges = useChatExchanges(item.id);
   const sendQuestion = useSendQuestion(item.id);
@@ -37,9 +38,11 @@ export function ChatScreen(): ReactElement {
     return () => viewStore.setState({ isPlayerCompact });
   }, [viewStore]);
 
-  // It runs for a new message, and when the keyboard or a taller input changes the height of the list.
-  const scrollToLatest = (): void => {
-    if (hasMessages) scrollRef.current?.scrollToEnd({ animated: false });
+  // An answer that is taller than the list is read from its start. A shorter one stops at the end of the content.
+  const scrollToLatest = (): void => scrollRef.current?.scrollTo({ y: latestExchangeOffset.current, animated: false });
+  const trackLatestExchange = ({ nativeEvent }: LayoutChangeEvent): void => {
+    latestExchangeOffset.current = nativeEvent.layout.y;
+    scrollToLatest();
   };
 
   return (
@@ -51,24 +54,30 @@ export function ChatScreen(): ReactElement {
         onLayout={scrollToLatest}
       >
         {exchanges?.length === 0 && (
-          <EmptyState icon="chatbubbles-outline" title={t('empty.title')} message={t('empty.message')}>
+          <TabEmptyState icon="chatbubbles-outline" title={t('empty.title')} message={t('empty.message')}>
             <SuggestionList suggestions={suggestions} onSelect={sendQuestion.mutate} />
-          </EmptyState>
+          </TabEmptyState>
         )}
         <View role="log" style={styles.messages}>
-          {exchanges?.map((exchange) => (
-            <ExchangeView key={exchange.question.id} exchange={exchange} />
+          {exchanges?.map((exchange, index) => (
+            <View
+              key={exchange.question.id}
+              onLayout={index === exchanges.length - 1 ? trackLatestExchange : undefined}
+              style={styles.messages}
+            >
+              <ExchangeView exchange={exchange} />
+            </View>
           ))}
         </View>
+      </TabScrollView>
+      {hasMessages && isOnline && <SuggestionChips suggestions={suggestions} onSelect={sendQuestion.mutate} />}
+      <View style={styles.footer}>
         {sendQuestion.error && (
           <ErrorCard
             failure={toFailure(sendQuestion.error)}
             onRetry={() => sendQuestion.mutate(sendQuestion.variables)}
           />
         )}
-      </TabScrollView>
-      {hasMessages && isOnline && <SuggestionChips suggestions={suggestions} onSelect={sendQuestion.mutate} />}
-      <View style={styles.footer}>
         {!isOnline && <NoticeCard tone="warning" icon="cloud-offline-outline" message={t('offline')} />}
         <ChatInput onSend={sendQuestion.mutate} />
       </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
@@ -16,18 +17,21 @@ interface SuggestionsProps {
 
 /** Whole questions, for an empty chat. */
 export function SuggestionList({ suggestions, onSelect }: SuggestionsProps): ReactElement | null {
+  const { t } = useTranslation('chat');
   if (suggestions.length === 0) return null;
   return (
-    <ListCard>
-      {suggestions.slice(0, MAX_LIST_LENGTH).map(({ question }) => (
-        <ListRow
-          key={question}
-          title={question}
-          trailingIcon="arrow-up-circle-outline"
-          onPress={() => onSelect(question)}
-        />
-      ))}
-    </ListCard>
+    <View role="group" aria-label={t('suggestions.title')}>
+      <ListCard>
+        {suggestions.slice(0, MAX_LIST_LENGTH).map(({ question }) => (
+          <ListRow
+            key={question}
+            title={question}
+            trailingIcon="arrow-up-circle-outline"
+            onPress={() => onSelect(question)}
+          />
+        ))}
+      </ListCard>
+    </View>
   );
 }
 
