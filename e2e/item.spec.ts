@@ -16,6 +16,7 @@ import {
   createSegments,
   createSubtitledSite,
   editCurrentSegment,
+  failGeneration,
   getExactButton,
   launchWithReadyItem,
   openChat,
@@ -24,9 +25,11 @@ import {
   readMediaState,
   searchTranscript,
   selectMenuAction,
+  selectSummaryLanguage,
 } from './support/item';
 import { test } from './support/linkServer';
 import { launchAsGuest, setPreviewOptions } from './support/preview';
+import { seedItems } from './support/seedLibrary';
 
 async function exportItem(page: Page, formatName: string) {
   await getExactButton(page, 'Share').click();
@@ -53,6 +56,14 @@ test.describe('player', () => {
     await getExactButton(page, 'Back').click();
     await openItemTab(page, t, 'transcript');
     expect(await readMediaState(page)).toMatchObject({ isPlaying: true });
+  });
+
+  test('pauses when another screen covers the item', async ({ page, t }) => {
+    await launchWithReadyItem(page, t, SHORT_SAMPLE);
+    await getExactButton(page, 'Play').click();
+    await expect(getExactButton(page, 'Pause')).toBeVisible();
+    await getExactButton(page, 'Remove ads').click();
+    await expect.poll(() => readMediaState(page)).toMatchObject({ isPlaying: false });
   });
 
   test('steps through the speeds from 0.75 to 2', async ({ page, t }) => {
@@ -139,7 +150,7 @@ test.describe('a video of one sentence', () => {
     await editCurrentSegment(page, t, 'Warm water makes the corals on the reef expel their algae.');
     await openItemTab(page, t, 'summary');
     await getExactButton(page, 'Regenerate').click();
-    await expect(page.getByTestId('summary-overview')).toContainText('expel their algae');
+    await expect(page.getByText('expel their algae').first()).toBeVisible();
   });
 });
 
@@ -159,6 +170,23 @@ test.describe('menu and export', () => {
     expect(content).toMatch(
       new RegExp(`## Key points\n\n- \\[\\d:\\d\\d\\]\\(dogear://item/${itemId}\\?startMs=\\d+\\) `),
     );
+  });
+
+  test('exported notes keep the stored summary after a translation failed', async ({ page, t }) => {
+    await launchWithReadyItem(page, t, SHORT_SAMPLE);
+    await failGeneration(page, 'summary', 503, 'translation_unavailable');
+    await selectSummaryLanguage(page, t, 'Deutsch');
+    await expect(page.getByRole('alert')).toBeVisible();
+    expect((await exportItem(page, 'Markdown')).content).toContain('## Key points');
+  });
+
+  test('transcribing again without the media says so instead of offering Pro', async ({ page, t }) => {
+    const id = crypto.randomUUID();
+    await launchAsGuest(page, t);
+    await seedItems(page, [{ id, durationSec: 5400 }]);
+    await page.goto(`/item/${id}`);
+    await selectMenuAction(page, t, 'Transcribe again');
+    await expect(page.getByText('needs the recording on this phone')).toBeVisible();
   });
 
   test('a link opens on its site at the current time', async ({ page, t, context }) => {
@@ -184,7 +212,7 @@ test.describe('menu and export', () => {
   test('cancelling a new transcription keeps the edits', async ({ page, t }) => {
     const itemId = await launchWithReadyItem(page, t, SHORT_SAMPLE);
     await editCurrentSegment(page, t, 'A corrected line.');
-    await setPreviewOptions(page, { transcriberDelayMs: 2000 });
+    await setPreviewOptions(page, { transcriberHoldAtSec: 0 });
     await selectMenuAction(page, t, 'Transcribe again');
     await getExactButton(page, 'Replace my corrections').click();
     await selectMenuAction(page, t, 'Cancel processing');

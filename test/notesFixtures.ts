@@ -13,7 +13,7 @@ const MARKUP_FRAGMENTS = [
 ];
 
 /** Text that mixes ordinary characters with the syntax of paths, Markdown, SRT and VTT. It is never blank. */
-export const hostileText: Arbitrary<string> = array(
+export const textWithMarkup: Arbitrary<string> = array(
   oneof(
     { weight: 4, arbitrary: constantFrom(...MARKUP_FRAGMENTS) },
     { weight: 1, arbitrary: string({ unit: 'grapheme' }) },

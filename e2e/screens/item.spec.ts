@@ -156,7 +156,7 @@ test('menu, rename and export', async ({ page, t }) => {
 test('transcribe again over an edit, and its failure', async ({ page, t }) => {
   const itemId = await launchWithReadyItem(page, t);
   await editCurrentSegment(page, t, 'Good morning, class.');
-  await setPreviewOptions(page, { transcriberFailAtSec: 60 });
+  await setPreviewOptions(page, { transcriberFailAtSec: 0 });
   await selectMenuAction(page, t, t('item:menu.transcribeAgain'));
   await captureScreen(page, 'item-transcribe-again');
   await getExactButton(page, t('item:transcribeAgain.replaceEdits')).click();

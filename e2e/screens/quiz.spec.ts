@@ -38,6 +38,7 @@ test('score with review, then earlier scores', async ({ page, t }) => {
   await getExactButton(page, t('quiz:result.retake')).click();
   await answerQuestions(page, t, [0, 0]);
   await getExactButton(page, t('quiz:question.leave')).click();
+  await captureScreen(page, 'quiz-in-progress');
   await page.getByRole('button', { name: t('quiz:history.score', { score: 4, total: 5 }) }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'quiz-history');
 });

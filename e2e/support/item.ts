@@ -15,7 +15,8 @@ import { launchAsGuest } from './preview';
 type GenerationRoute = 'summary' | 'quiz' | 'chat';
 
 export async function launchWithReadyItem(page: Page, t: Translate, sampleName?: string): Promise<string> {
-  await launchAsGuest(page, t, { transcriberDelayMs: 0 });
+  // One window holds a whole sample, which saves a transaction and a render for every 30 s.
+  await launchAsGuest(page, t, { transcriberDelayMs: 0, transcriberWindowSec: 1800 });
   return importSampleFile(page, t, sampleName);
 }
 

@@ -33,8 +33,9 @@ export function ExportButton(): ReactElement {
 /** Stays open under the system's share sheet: iOS cannot present one from a modal that is closing. */
 function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation('item');
-  const { summary } = useSelectedSummary();
-  const exportItem = useExportItem(useItemScreen().item, summary);
+  const { summaries, summary } = useSelectedSummary();
+  // The selected language has no summary while its translation is pending or after it failed.
+  const exportItem = useExportItem(useItemScreen().item, summary ?? summaries?.at(-1) ?? null);
 
   const shareFormat = (format: ExportFormat): void => {
     if (!exportItem.isPending) exportItem.mutate(format, { onSuccess: onClose });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import type { IconName } from '@/components/ui/Icon';
@@ -10,11 +10,11 @@ import { useCancelItem } from '@/hooks/useCancelItem';
 import { useDeleteItem } from '@/hooks/useDeleteItem';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsPro } from '@/hooks/useIsPro';
-import { useOpenUrl, useRenameItem } from '@/hooks/useItemActions';
+import { useMediaUri, useOpenUrl, useRenameItem } from '@/hooks/useItemActions';
 import { useItemScreen } from '@/hooks/useItemScreen';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
+import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useUsage } from '@/hooks/useUsage';
-import { playHaptic } from '@/lib/haptics';
 import { getChargeMinutes } from '@/lib/time';
 import { getSourceUrlAtTime } from '@/services/notes/timestampUrl';
 import { RADIUS, SPACING, useColors, type ColorRole } from '@/theme';
@@ -23,10 +23,14 @@ import { isProcessing, MAX_TITLE_LENGTH } from '@/types/item';
 import { TextEditSheet } from './TextEditSheet';
 import { TranscribeAgainSheet } from './TranscribeAgainSheet';
 
+const MENU_WIDTH = 280;
+
 export function ItemMenu(): ReactElement {
   const { t } = useTranslation(['item', 'common']);
   const { item, playback } = useItemScreen();
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const menuWidth = Math.min(MENU_WIDTH * fontScale, width - SPACING.lg);
   const [openView, setOpenView] = useState<'menu' | 'rename' | 'transcribeAgain' | null>(null);
   const closeView = (): void => setOpenView(null);
   const renameItem = useRenameItem(item.id);
@@ -37,6 +41,8 @@ export function ItemMenu(): ReactElement {
   const openPaywall = useOpenPaywall();
   const isPro = useIsPro();
   const { minutesLeft } = useUsage();
+  const showSnackbar = useShowSnackbar();
+  const mediaUri = useMediaUri(item);
   const { sourceUrl } = item;
 
   function openSource(url: string): void {
@@ -47,12 +53,19 @@ export function ItemMenu(): ReactElement {
   function confirmTranscribeAgain(): void {
     const requiredMinutes = getChargeMinutes(item.durationSec);
     const openConfirmation = (): void => setOpenView('transcribeAgain');
-    if (isPro || requiredMinutes <= minutesLeft) openConfirmation();
-    else openPaywall({ kind: 'minutes', requiredMinutes }, openConfirmation);
+    // iOS cannot present the sheet while the Paywall is still closing, so an upgrade offers it in a snackbar.
+    const offerConfirmation = (): void =>
+      showSnackbar({
+        text: t('transcribeAgain.unlocked'),
+        action: { label: t('menu.transcribeAgain'), onPress: openConfirmation },
+      });
+
+    if (mediaUri === null) showSnackbar({ text: t('transcribeAgain.needsMedia') });
+    else if (isPro || requiredMinutes <= minutesLeft) openConfirmation();
+    else openPaywall({ kind: 'minutes', requiredMinutes }, offerConfirmation);
   }
 
   function deleteAndLeave(): void {
-    playHaptic('deletion');
     goBack();
     deleteItem(item.id);
   }
@@ -79,7 +92,10 @@ export function ItemMenu(): ReactElement {
           anchorPosition="bottom"
           overlayAccessibilityLabel={t('common:close')}
           anchor={menuButton}
-          contentStyle={[styles.menu, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+          contentStyle={[
+            styles.menu,
+            { width: menuWidth, backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+          ]}
         >
           {renderAction('create-outline', t('menu.rename'), () => setOpenView('rename'))}
           {sourceUrl !== null && renderAction('open-outline', t('menu.openSource'), () => openSource(sourceUrl))}
@@ -109,7 +125,6 @@ export function ItemMenu(): ReactElement {
 
 const styles = StyleSheet.create({
   menu: {
-    width: 264,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,

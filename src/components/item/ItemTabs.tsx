@@ -43,10 +43,10 @@ export function ItemTabs({ startMs, initialQuery = '' }: ItemTabsProps): ReactEl
   }, [startMs, initialQuery, durationMs, playback, viewStore]);
 
   const isReadableFailure = item.status === 'failed' && item.transcriptVersion > 0;
-  const isCrowded = isShortWindow && (activeTab === 'transcript' || item.status !== 'ready');
-  const needsRoom = activeTab === 'quiz' || isReadableFailure || isCrowded;
+  const lacksHeight = isShortWindow && (activeTab === 'transcript' || item.status !== 'ready');
+  const startsCompact = activeTab === 'quiz' || isReadableFailure || lacksHeight;
   // Each tab starts with the player size that suits it. The user and scrolling change it from there.
-  useLayoutEffect(() => viewStore.setState({ isPlayerCompact: needsRoom }), [activeTab, needsRoom, viewStore]);
+  useLayoutEffect(() => viewStore.setState({ isPlayerCompact: startsCompact }), [activeTab, startsCompact, viewStore]);
 
   const selectTab = (chosenTab: ItemTab): void => {
     Keyboard.dismiss();
@@ -72,13 +72,8 @@ export function ItemTabs({ startMs, initialQuery = '' }: ItemTabsProps): ReactEl
           <QuizTab />
         </View>
         {activeTab === 'transcript' && <TranscriptTab />}
-        {hasBottomControls && item.transcriptVersion > 0 && (
-          <FloatingButton
-            icon="chatbubble-ellipses"
-            label={t('chat:open')}
-            isLabelVisible={!isShortWindow}
-            onPress={openChat}
-          />
+        {hasBottomControls && !isShortWindow && item.transcriptVersion > 0 && (
+          <FloatingButton icon="chatbubble-ellipses" label={t('chat:open')} isLabelVisible onPress={openChat} />
         )}
       </View>
       {hasBottomControls && <AdBanner />}

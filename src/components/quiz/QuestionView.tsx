@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDirectionStyles } from '@/components/item/directionStyles';
+import { useIsShortWindow } from '@/components/item/useIsShortWindow';
 import { AppText } from '@/components/ui/AppText';
 import { Card, useCardStyle } from '@/components/ui/Card';
 import { ErrorCard } from '@/components/ui/ErrorCard';
@@ -13,7 +14,7 @@ import { useAnswerQuestion } from '@/hooks/useNotes';
 import { toFailure } from '@/lib/appError';
 import { playHaptic } from '@/lib/haptics';
 import { isRightToLeftLang } from '@/lib/textDirection';
-import { CONTROL_HEIGHT, RADIUS, SPACING, useColors } from '@/theme';
+import { CONTROL_HEIGHT, RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from '@/theme';
 import type { Question, Quiz } from '@/types/notes';
 
 import { PromptText } from './PromptText';
@@ -36,6 +37,7 @@ export function QuestionView({ quiz, question, questionIndex, onClose }: Questio
   const cardStyle = useCardStyle();
   const answerQuestion = useAnswerQuestion(quiz, questionIndex);
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
+  const isShortWindow = useIsShortWindow();
   const direction = getDirectionStyles(isRightToLeftLang(quiz.lang));
   const total = quiz.questions.length;
   const isLast = questionIndex === total - 1;
@@ -60,21 +62,26 @@ export function QuestionView({ quiz, question, questionIndex, onClose }: Questio
         onPress: submitAnswer,
       }}
     >
-      <View aria-hidden style={styles.steps}>
-        {quiz.questions.map((_, index) => (
-          <View
-            key={index}
-            style={[styles.step, { backgroundColor: index <= questionIndex ? colors.primary : colors.outlineVariant }]}
-          />
-        ))}
-      </View>
-      <Card style={styles.prompt}>
+      {!isShortWindow && (
+        <View aria-hidden style={styles.steps}>
+          {quiz.questions.map((_, index) => (
+            <View
+              key={index}
+              style={[
+                styles.step,
+                { backgroundColor: index <= questionIndex ? colors.primary : colors.outlineVariant },
+              ]}
+            />
+          ))}
+        </View>
+      )}
+      <Card style={[styles.prompt, isShortWindow && styles.densePrompt]}>
         <Tape />
         <AppText role="heading" variant="heading" color="onSurfaceVariant" style={styles.position}>
           {t('question.position', { position: questionIndex + 1, total })}
         </AppText>
         <PromptText
-          variant={question.prompt.length > MAX_LARGE_PROMPT_LENGTH ? 'readingStrong' : 'title'}
+          variant={isShortWindow || question.prompt.length > MAX_LARGE_PROMPT_LENGTH ? 'readingStrong' : 'title'}
           prompt={question.prompt}
           answer={chosenIndex === null ? undefined : question.options[chosenIndex]}
           tone="primary"
@@ -99,7 +106,13 @@ export function QuestionView({ quiz, question, questionIndex, onClose }: Questio
               aria-checked={isChosen}
               aria-label={option}
               onPress={() => chooseOption(index)}
-              style={[cardStyle, styles.option, direction.row, isChosen && selectedStyle]}
+              style={[
+                cardStyle,
+                styles.option,
+                isShortWindow && styles.denseOption,
+                direction.row,
+                isChosen && selectedStyle,
+              ]}
             >
               <View style={[styles.letter, { backgroundColor: isChosen ? colors.primary : colors.surfaceVariant }]}>
                 <AppText variant="label" color={isChosen ? 'onPrimary' : 'onSurface'} maxFontSizeMultiplier={1.4}>
@@ -120,6 +133,7 @@ const styles = StyleSheet.create({
   steps: { flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.xs },
   step: { flex: 1, height: 6, borderRadius: RADIUS.pill },
   prompt: { gap: SPACING.xs, marginTop: SPACING.md, paddingVertical: SPACING.xl },
+  densePrompt: { marginTop: SPACING.sm, paddingVertical: SPACING.md },
   position: { marginRight: SPACING.xxl },
   close: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
   options: { gap: 10 },
@@ -130,6 +144,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADIUS.control,
   },
+  denseOption: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: 6 },
   letter: { width: 28, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   optionText: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { HighlightedHeading } from '@/components/ui/HighlightedHeading';
 import { NoticeCard } from '@/components/ui/NoticeCard';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Tape } from '@/components/ui/Tape';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useItemScreen, useSelectedSummary } from '@/hooks/useItemScreen';
@@ -19,7 +20,7 @@ import { QUESTION_COUNTS, type QuestionCount, type Quiz } from '@/types/notes';
 
 import { CountPicker } from './CountPicker';
 import { QuestionSkeleton } from './QuestionSkeleton';
-import { QuizHistory } from './QuizHistory';
+import { QuizList } from './QuizList';
 import { QuizPage } from './QuizPage';
 
 export function QuizSetup({
@@ -38,6 +39,8 @@ export function QuizSetup({
   const [chosenLang, setChosenLang] = useState<string | null>(null);
   const lang = chosenLang ?? summaryLang;
   const failure = createQuiz.error && toFailure(createQuiz.error);
+  const hasQuizInProgress = quizzes.at(-1)?.score === null;
+  const earlierQuizzes = hasQuizInProgress ? quizzes.slice(0, -1) : quizzes;
 
   function startQuiz(quizLang: string): void {
     setChosenLang(quizLang);
@@ -78,6 +81,7 @@ export function QuizSetup({
   return (
     <QuizPage key="form" action={{ label: t('setup.start'), onPress: () => startQuiz(lang) }}>
       {renderNotice()}
+      {hasQuizInProgress && <QuizList quizzes={quizzes.slice(-1)} onOpenQuiz={onOpenQuiz} />}
       <Card style={styles.card}>
         <Tape />
         <HighlightedHeading variant="heading">{t('setup.title')}</HighlightedHeading>
@@ -88,7 +92,12 @@ export function QuizSetup({
           <LanguageButton title={t('setup.languageTitle')} lang={lang} onSelect={setChosenLang} />
         </View>
       </Card>
-      <QuizHistory quizzes={quizzes} onOpenQuiz={onOpenQuiz} />
+      {earlierQuizzes.length > 0 && (
+        <View>
+          <SectionHeading>{t('history.title')}</SectionHeading>
+          <QuizList quizzes={earlierQuizzes} onOpenQuiz={onOpenQuiz} />
+        </View>
+      )}
     </QuizPage>
   );
 }

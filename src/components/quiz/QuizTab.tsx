@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TabEmptyState } from '@/components/item/TabEmptyState';
 import { TabScrollView } from '@/components/item/TabScrollView';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useItemScreen } from '@/hooks/useItemScreen';
 import { useQuizzes } from '@/hooks/useNotes';
 
@@ -21,7 +21,7 @@ export function QuizTab(): ReactElement {
   if (item.transcriptVersion === 0) {
     return (
       <TabScrollView>
-        <EmptyState icon="school-outline" title={t('waiting.title')} message={t('waiting.message')} />
+        <TabEmptyState icon="school-outline" title={t('waiting.title')} message={t('waiting.message')} />
       </TabScrollView>
     );
   }

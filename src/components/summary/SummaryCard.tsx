@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getDirectionStyles, type DirectionStyles } from '@/components/item/directionStyles';
+import { useIsLargeText } from '@/components/item/useIsLargeText';
 import { PlaybackChip } from '@/components/player/PlaybackChip';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -66,6 +67,7 @@ interface SummarySectionProps {
 
 function SummarySection({ heading, note, entries, variant, direction }: SummarySectionProps): ReactElement | null {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   if (entries.length === 0) return null;
   // The longest timestamp sets the width of the column, so that all texts start on one line.
   const characterCount = Math.max(...entries.map(({ startMs }) => formatTimestamp(startMs).length));
@@ -84,11 +86,11 @@ function SummarySection({ heading, note, entries, variant, direction }: SummaryS
       </View>
       <View role="list" aria-label={heading} style={styles.entries}>
         {entries.map(({ text, startMs }, index) => (
-          <View key={index} role="listitem" style={[styles.entry, direction.row]}>
+          <View key={index} role="listitem" style={[styles.entry, !isLargeText && direction.row]}>
             <View style={[chipColumnStyle, direction.row]}>
               <PlaybackChip positionMs={startMs} />
             </View>
-            <AppText selectable variant={variant} style={[styles.text, direction.text]}>
+            <AppText selectable variant={variant} style={[!isLargeText && styles.text, direction.text]}>
               {text}
             </AppText>
           </View>

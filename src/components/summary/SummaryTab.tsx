@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { GenerationErrorCard } from '@/components/item/GenerationErrorCard';
 import { LanguageButton } from '@/components/item/LanguageButton';
+import { TabEmptyState } from '@/components/item/TabEmptyState';
 import { TabScrollView } from '@/components/item/TabScrollView';
+import { useIsShortWindow } from '@/components/item/useIsShortWindow';
 import { useCompactPlayerOnScroll } from '@/components/player/useCompactPlayerOnScroll';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { useItemScreen, useSelectedSummary } from '@/hooks/useItemScreen';
@@ -24,6 +25,7 @@ export function SummaryTab(): ReactElement {
   const { item, viewStore } = useItemScreen();
   const { summaries, lang, summary } = useSelectedSummary();
   const createSummary = useCreateSummary(item.id);
+  const isShortWindow = useIsShortWindow();
   const handleScroll = useCompactPlayerOnScroll();
 
   const savedLangs = summaries?.map((saved) => saved.lang) ?? [];
@@ -44,7 +46,7 @@ export function SummaryTab(): ReactElement {
     if (request?.error) return null;
     if (item.status !== 'ready') {
       return (
-        <EmptyState
+        <TabEmptyState
           icon="reader-outline"
           title={t('summary.waitingTitle')}
           message={t(item.status === 'failed' ? 'summary.afterRetry' : 'summary.afterTranscript')}
@@ -52,14 +54,14 @@ export function SummaryTab(): ReactElement {
       );
     }
     return (
-      <EmptyState icon="reader-outline" title={t('summary.waitingTitle')}>
+      <TabEmptyState icon="reader-outline" title={t('summary.waitingTitle')}>
         <Button label={t('summary.write')} onPress={writeSummary} />
-      </EmptyState>
+      </TabEmptyState>
     );
   }
 
   return (
-    <TabScrollView onScroll={handleScroll} contentContainerStyle={styles.content}>
+    <TabScrollView onScroll={handleScroll} contentContainerStyle={!isShortWindow && styles.aboveFloatingButton}>
       {(item.status === 'ready' || savedLangs.length > 0) && (
         <View style={styles.toolbar}>
           <LanguageButton title={t('summary.language')} lang={lang} savedLangs={savedLangs} onSelect={selectLang} />
@@ -97,6 +99,6 @@ export function SummaryTab(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  aboveFloatingButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
 });

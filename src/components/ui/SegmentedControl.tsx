@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { PressableView } from './PressableView';
 
 const TRACK_INSET = 3;
+/** The labels share one row, where larger text would break inside words. */
+const MAX_LABEL_FONT_SCALE = 1.4;
 
 interface SegmentedControlProps<Value extends string | number> {
   options: readonly { value: Value; label: string }[];
@@ -43,6 +45,9 @@ export function SegmentedControl<Value extends string | number>({
                 variant="captionStrong"
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

@@ -1,6 +1,6 @@
 import { CANNED_SUMMARY } from '@test/backend/cannedResponses';
 import { createTestItem } from '@test/createTestItem';
-import { hostileText } from '@test/notesFixtures';
+import { textWithMarkup } from '@test/notesFixtures';
 import { assert, property } from 'fast-check';
 import MarkdownIt from 'markdown-it';
 
@@ -50,7 +50,7 @@ describe('Markdown notes', () => {
 
   it('renders any title, overview and segment as the same text', () => {
     assert(
-      property(hostileText, hostileText, hostileText, (title, overview, text) => {
+      property(textWithMarkup, textWithMarkup, textWithMarkup, (title, overview, text) => {
         const { content } = createExportDocument('md', {
           item: { ...SOURCE.item, title },
           summary: { overview, keyPoints: [], chapters: [] },
@@ -97,7 +97,7 @@ describe('createFileName', () => {
 
   it('returns one visible path component of at most 255 bytes for any title', () => {
     assert(
-      property(hostileText, (text) => {
+      property(textWithMarkup, (text) => {
         const fileName = createFileName(text.repeat(20), 'srt');
         expect(fileName).toMatch(/^(?![.\- ])[^/\\:*?"<>|#%\p{Cc}]+\.srt$/u);
         expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);

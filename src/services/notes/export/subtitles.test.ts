@@ -1,6 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 
-import { hostileText } from '@test/notesFixtures';
+import { textWithMarkup } from '@test/notesFixtures';
 import { sample } from 'fast-check';
 
 import { collapseWhitespace } from '@/lib/text';
@@ -51,13 +51,13 @@ describe('subtitle export', () => {
   });
 
   it('ffmpeg reads the same visible text from SRT for any segment', () => {
-    const segments = createSegments(sample(hostileText, 500));
+    const segments = createSegments(sample(textWithMarkup, 500));
     expect(readWithFfmpeg(formatSrt(segments), 'srt').map(removeWordJoiners)).toEqual(segments.map(collapseText));
   });
 
   it('ffmpeg reads the same text from VTT for any segment', () => {
     // ffmpeg's VTT decoder leaves its own ASS escapes on braces and backslashes, which are not syntax in VTT.
-    const texts = sample(hostileText, 500).map((text) => text.replace(/[{}\\]/g, 'x'));
+    const texts = sample(textWithMarkup, 500).map((text) => text.replace(/[{}\\]/g, 'x'));
     const segments = createSegments(texts);
     expect(readWithFfmpeg(formatVtt(segments), 'webvtt')).toEqual(segments.map(collapseText));
   });

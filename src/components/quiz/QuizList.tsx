@@ -1,25 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 import { getLanguageName } from '@/types/language';
 import type { Quiz } from '@/types/notes';
 
 const DATE_FORMAT = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
 
 /** Earlier scores and unfinished quizzes, newest first. */
-export function QuizHistory({
-  quizzes,
-  onOpenQuiz,
-}: {
-  quizzes: Quiz[];
-  onOpenQuiz(quizId: string): void;
-}): ReactElement | null {
+export function QuizList({ quizzes, onOpenQuiz }: { quizzes: Quiz[]; onOpenQuiz(quizId: string): void }): ReactElement {
   const { t, i18n } = useTranslation('quiz');
-  if (quizzes.length === 0) return null;
 
   function renderQuiz({ id, lang, questions, score, takenAt, createdAt }: Quiz): ReactElement {
     const total = questions.length;
@@ -37,10 +28,5 @@ export function QuizHistory({
     );
   }
 
-  return (
-    <View>
-      <SectionHeading>{t('history.title')}</SectionHeading>
-      <ListCard>{quizzes.map(renderQuiz).reverse()}</ListCard>
-    </View>
-  );
+  return <ListCard>{quizzes.map(renderQuiz).reverse()}</ListCard>;
 }
