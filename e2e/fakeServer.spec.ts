@@ -9,6 +9,7 @@ import { createFakeServer } from '../dev/fakeServer/createFakeServer';
 const CHARGE = { data: { itemId: 'item-1', minutes: 12 } };
 
 const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   baseURL: async ({}, use) => {
     const server = createFakeServer({ devDirectory: path.resolve('dev'), maxDelayMs: 0 }).listen(0, '127.0.0.1');
     await once(server, 'listening');
