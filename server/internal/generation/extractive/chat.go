@@ -38,7 +38,7 @@ func (document *document) answerQuestion(message string, history []generation.Ch
 	case query.isOpenEnded():
 		return document.answerWithOverview(), nil
 	case isCovered:
-		return document.answerWithMatches(matches), nil
+		return document.answerWithMatches(query, matches), nil
 	default:
 		return newNotCoveredAnswer(), nil
 	}
@@ -71,7 +71,7 @@ func (document *document) answerWithOverview() generation.Answer {
 	return document.newAnswer(document.formatSentences(sentenceIndexes...), sentenceIndexes)
 }
 
-func (document *document) answerWithMatches(matches []match) generation.Answer {
+func (document *document) answerWithMatches(query query, matches []match) generation.Answer {
 	if len(matches) == 0 {
 		return newNotCoveredAnswer()
 	}
@@ -81,7 +81,21 @@ func (document *document) answerWithMatches(matches []match) generation.Answer {
 			citedIndexes = append(citedIndexes, match.bestIndex)
 		}
 	}
-	return document.newAnswer(document.formatSentences(document.listQuotedSentences(matches[0].bestIndex)...), citedIndexes)
+	quotedIndexes := document.listQuotedSentences(matches[0].bestIndex)
+	if query.hasClass(lexicon.Quantity) {
+		quotedIndexes = document.appendFigureSentence(quotedIndexes)
+	}
+	return document.newAnswer(document.formatSentences(quotedIndexes...), citedIndexes)
+}
+
+// appendFigureSentence adds the next sentence when it states a figure and those at sentenceIndexes do not.
+func (document *document) appendFigureSentence(sentenceIndexes []int) []int {
+	hasFigure := func(index int) bool { return document.sentences[index].hasClass(lexicon.Number) }
+	nextIndex := sentenceIndexes[len(sentenceIndexes)-1] + 1
+	if nextIndex < len(document.sentences) && hasFigure(nextIndex) && !slices.ContainsFunc(sentenceIndexes, hasFigure) {
+		return append(sentenceIndexes, nextIndex)
+	}
+	return sentenceIndexes
 }
 
 // listQuotedSentences adds the sentence that an anaphor refers to, and those that complete a short statement.

@@ -60,6 +60,12 @@ func TestFunctionWordsSeparateSimilarStatements(t *testing.T) {
 	assert.Equal(t, 0, askQuestions(t, source, "How is rock above groundwater?").SegmentIndexes[0])
 }
 
+func TestQuestionForAFigureQuotesTheNextSentenceThatHasOne(t *testing.T) {
+	source := newSource("en", "The kiln turns the shaped clay into a pot that holds water for years.", "Fire everything at 900 degrees.")
+
+	assert.Contains(t, askQuestions(t, source, "How hot should the kiln be?").Text, "900 degrees")
+}
+
 func TestSubjectOfTheRecordingDoesNotCoverAnAbsentDetail(t *testing.T) {
 	source := newSource("en", readLectureLines(t)[16:29]...)
 

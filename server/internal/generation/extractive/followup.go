@@ -76,5 +76,5 @@ func (document *document) answerFollowUp(message query, subject string, history 
 		newIndex := slices.IndexFunc(candidates[:min(len(candidates), followUpCandidateCount)], isNew)
 		candidates = candidates[max(0, newIndex):]
 	}
-	return document.answerWithMatches(document.selectPassages(candidates, maximumCitationCount))
+	return document.answerWithMatches(query, document.selectPassages(candidates, maximumCitationCount))
 }

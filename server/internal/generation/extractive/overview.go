@@ -10,9 +10,10 @@ import (
 const (
 	// An overview has a second sentence when both fit in maximumOverviewWordCount.
 	maximumOverviewWordCount = 45
-	// A recording of fewer than shortRecordingSentenceCount sentences gets no second central sentence.
+	// A recording of fewer than shortRecordingSentenceCount sentences gets at most one central sentence.
 	shortRecordingSentenceCount = 20
-	titleCentralityFactor       = 2
+	// titleCentralityFactor multiplies the weight of a term that is in the title.
+	titleCentralityFactor = 2
 	// Speakers state the subject early, so a score gains up to leadBonus in the first leadShare of a recording.
 	leadShare = 0.3
 	leadBonus = 0.6
@@ -39,6 +40,7 @@ func (document *document) selectOverview() []int {
 			return []int{firstIndex}
 		}
 	}
+	// The second sentence keeps the distance that two key points would.
 	document.discountRedundancy(scores, firstIndex, maximumKeyPointCount)
 	for index := range scores {
 		if document.sentences[firstIndex].wordCount+document.sentences[index].wordCount > maximumOverviewWordCount {
