@@ -31,7 +31,8 @@ async function runInTransaction(
     await task(connection);
     await connection.execAsync('COMMIT');
   } catch (error) {
-    await connection.execAsync('ROLLBACK');
+    // After a full disk or an I/O error SQLite has already rolled back, and ROLLBACK's own error would hide `error`.
+    await connection.execAsync('ROLLBACK').catch(() => undefined);
     throw error;
   }
 }
