@@ -141,6 +141,24 @@ describe('when the stored token is rejected', () => {
     expect(pendingDeletions.store.getState().isSignInRequired).toBe(true);
   });
 
+  test.each([
+    { email: 'user@example.org', isSignInRequired: false },
+    { email: 'other@example.org', isSignInRequired: true },
+  ])('after $email signs in to a new account, isSignInRequired is $isSignInRequired', async (expected) => {
+    const { services, backend } = await createTestServices();
+    const user = { ...backend.state.user, isGuest: false, email: 'user@example.org' };
+    await services.session.save({ user, token: 'revoked-token', expiresAt: FUTURE });
+    await services.pendingDeletions.add({ kind: 'account', id: user.id }, null);
+    backend.failOnce('DELETE /me', UNAUTHORIZED);
+    await services.pendingDeletions.sendDue();
+
+    const newUser = { ...user, id: 'new-account', email: expected.email };
+    await services.pendingDeletions.completeAccountDeletion({ user: newUser, token: 'new-token', expiresAt: FUTURE });
+
+    expect(services.pendingDeletions.store.getState().isSignInRequired).toBe(expected.isSignInRequired);
+    expect(backend.listRequests('DELETE /me')).toMatchObject([{ token: null }]);
+  });
+
   test('an account counts as deleted when the response to an earlier request was lost', async () => {
     const firstLaunch = await createWithUser({ isGuest: false, expiresAt: FUTURE });
     await firstLaunch.pendingDeletions.add({ kind: 'account', id: firstLaunch.user.id }, 'old-token');

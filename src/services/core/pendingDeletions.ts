@@ -8,7 +8,7 @@ import { createSerialQueue } from '@/lib/serialQueue';
 import type { Adapters } from '@/types/adapters';
 import type { ReadonlyStore } from '@/types/store';
 
-import type { Session, SessionService } from './session';
+import type { Session, SessionService, User } from './session';
 
 const RETRY_DELAY_MS = 30_000;
 
@@ -17,6 +17,7 @@ const deletionRecordSchema = z.object({
   /** The ID of the item or of the user. */
   id: z.string(),
   ownerId: z.string(),
+  ownerEmail: z.string().optional(),
   isOwnerGuest: z.boolean(),
   tokenExpiresAt: z.string().nullable(),
   /** True once a request may have reached the server. */
@@ -135,6 +136,14 @@ export async function loadPendingDeletions(dependencies: Dependencies): Promise<
     await removeRecord(record);
   }
 
+  /** An address that now signs in to another account shows that its former account was deleted on another device. */
+  async function removeRecordsOfFormerAccount({ id, email }: User): Promise<void> {
+    if (!email) return;
+    for (const record of recordsById.values()) {
+      if (record.isTokenRejected && record.ownerEmail === email && record.ownerId !== id) await removeRecord(record);
+    }
+  }
+
   async function sendDueRecords(): Promise<void> {
     if (Date.now() < retryAt) return;
     for (const record of recordsById.values()) {
@@ -153,7 +162,7 @@ export async function loadPendingDeletions(dependencies: Dependencies): Promise<
     store,
     async add(deletion, token) {
       const { user, expiresAt } = session.store.getState();
-      const owner = { ownerId: session.getUserId(), isOwnerGuest: user?.isGuest === true };
+      const owner = { ownerId: session.getUserId(), ownerEmail: user?.email, isOwnerGuest: user?.isGuest === true };
       if (token !== null) await adapters.secureStore.setValue(getTokenKey(deletion), token);
       await putRecord({ ...deletion, ...owner, tokenExpiresAt: expiresAt, isSent: false, isTokenRejected: false });
       retryAt = 0;
@@ -161,6 +170,7 @@ export async function loadPendingDeletions(dependencies: Dependencies): Promise<
     sendDue: () => enqueue(sendDueRecords),
     completeAccountDeletion: ({ user, token }) =>
       enqueue(async () => {
+        await removeRecordsOfFormerAccount(user);
         const record = recordsById.get(user.id);
         if (!record) return false;
         await httpClient(createRequest(record), token);
