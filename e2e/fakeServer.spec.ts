@@ -31,3 +31,16 @@ test('the fake server drops the connection in mode offline', async ({ request })
 
   await expect(request.post('/usage/charge', CHARGE)).rejects.toThrow('socket hang up');
 });
+
+test('the fake server reports no minutes left in mode 402', async ({ request }) => {
+  await request.post('/dev/mode', { data: { mode: '402' } });
+
+  expect(await (await request.get('/usage')).json()).toMatchObject({ minutesUsed: 60, minutesLimit: 60 });
+});
+
+test('the fake server signs in a guest after an account has signed out', async ({ request }) => {
+  await request.post('/auth/google');
+  await request.post('/auth/logout');
+
+  expect(await (await request.post('/auth/guest')).json()).toMatchObject({ user: { isGuest: true } });
+});

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import sirv from 'sirv';
 
 import { createFakeBackend } from '@test/backend/fakeBackend';
-import { BackendError } from '@test/backend/state';
+import { BackendError, createBackendState } from '@test/backend/state';
 
 export const FAKE_SERVER_MODES = ['normal', '402', '500', 'offline'] as const;
 type Mode = (typeof FAKE_SERVER_MODES)[number];
@@ -14,7 +14,7 @@ const ERRORS_BY_MODE = {
   '402': new BackendError(402, 'minutes_exhausted'),
   '500': new BackendError(500, 'internal_error'),
 };
-const MEDIA_PATHS = { audio: '/samples/coral-reefs.mp4', thumbnail: '/samples/coral-reefs.jpg' };
+const LINK_AUDIO_PATH = '/samples/coral-reefs.mp4';
 
 interface FakeServerOptions {
   /** The directory that contains `samples`. */
@@ -28,7 +28,15 @@ export function createFakeServer({ devDirectory, maxDelayMs }: FakeServerOptions
   const serveFile = sirv(devDirectory);
   let mode: Mode = 'normal';
 
+  const resetToGuest = (): void => void (backend.state.user = createBackendState().user);
+
   Object.assign(backend.routes, {
+    'POST /auth/logout': resetToGuest,
+    'DELETE /me': resetToGuest,
+    'GET /usage': () => {
+      const { usage } = backend.state;
+      return mode === '402' ? { ...usage, minutesUsed: usage.minutesLimit } : usage;
+    },
     'POST /dev/mode': (body: { mode: Mode }) => {
       if (!FAKE_SERVER_MODES.includes(body.mode)) throw new BackendError(400, 'invalid_request');
       mode = body.mode;
@@ -61,8 +69,7 @@ export function createFakeServer({ devDirectory, maxDelayMs }: FakeServerOptions
     if (request.method === 'OPTIONS') return void response.writeHead(204).end();
 
     const path = new URL(request.url ?? '', 'http://localhost').pathname;
-    const mediaKind = /^\/items\/[^/]+\/(audio|thumbnail)$/.exec(path)?.[1] as keyof typeof MEDIA_PATHS | undefined;
-    request.url = mediaKind ? MEDIA_PATHS[mediaKind] : path;
+    request.url = /^\/items\/[^/]+\/audio$/.test(path) ? LINK_AUDIO_PATH : path;
     if (request.url.startsWith('/samples/')) return void serveFile(request, response);
     respondToApiCall(request, response, path).catch(() => response.writeHead(400).end());
   });

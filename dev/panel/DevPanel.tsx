@@ -31,7 +31,7 @@ export function DevPanel({ environment: { apiUrl, options }, secureStore }: DevP
       body: JSON.stringify(body),
     });
     if (response.ok) location.reload();
-    else setNotice('Sign in first.');
+    else setNotice(response.status === 401 ? 'Sign in first.' : `The server answered ${response.status}.`);
   }
 
   async function loadInbox(): Promise<void> {
