@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { formatVtt } from '@/services/notes/export/subtitles';
 import { generateMedia, getToneInput, getVideoInput } from '@test/media/generateMedia';
 
 import { expect, type Translate } from './support/fixtures';
@@ -19,7 +20,7 @@ import {
   submitImport,
   waitForItemStatus,
 } from './support/importMedia';
-import { createSubtitles, createVideoPage, test } from './support/linkServer';
+import { createVideoPage, test } from './support/linkServer';
 import { launchAsGuest, openTab, setPreviewOptions, setUsage } from './support/preview';
 
 /** Each contains "dough", so the assertion holds whichever of them the summary quotes. */
@@ -76,7 +77,7 @@ test('another page with a video is summarized from its own subtitles', async ({ 
   const url = serveFiles({
     'index.html': createVideoPage('Baking sourdough', 'bread.mp4', 'bread.vtt'),
     'bread.mp4': generateMedia('mp4', `${getVideoInput(32)} ${getToneInput(32)}`),
-    'bread.vtt': createSubtitles(cues),
+    'bread.vtt': formatVtt(cues),
   });
 
   await importSampleLink(page, t, url);

@@ -6,9 +6,6 @@ import { join } from 'node:path';
 
 import sirv from 'sirv';
 
-import { formatTimestamp } from '@/lib/time';
-import type { TimedText } from '@/types/item';
-
 import { getLinkPort } from './environment';
 import { test as baseTest } from './fixtures';
 
@@ -34,14 +31,7 @@ export const test = baseTest.extend<{ serveFiles: ServeFiles }>({
   },
 });
 
-export function createVideoPage(title: string, mediaName: string, subtitleName?: string): string {
-  const track = subtitleName ? `<track kind="subtitles" srclang="en" src="${subtitleName}">` : '';
-  return `<!doctype html><html lang="en"><title>${title}</title><video><source src="${mediaName}">${track}</video>`;
-}
-
-/** Times are truncated to whole seconds. */
-export function createSubtitles(cues: TimedText[]): string {
-  const formatTime = (positionMs: number): string => `${formatTimestamp(positionMs).padStart(5, '0')}.000`;
-  const blocks = cues.map(({ startMs, endMs, text }) => `${formatTime(startMs)} --> ${formatTime(endMs)}\n${text}\n`);
-  return ['WEBVTT\n', ...blocks].join('\n');
+export function createVideoPage(title: string, mediaName: string, subtitleName?: string, lang = 'en'): string {
+  const track = subtitleName ? `<track kind="subtitles" srclang="${lang}" src="${subtitleName}">` : '';
+  return `<!doctype html><html lang="${lang}"><meta charset="utf-8"><title>${title}</title><video><source src="${mediaName}">${track}</video>`;
 }
