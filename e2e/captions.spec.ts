@@ -13,10 +13,7 @@ import { getAuthorizationHeaders, openTab, setPreviewOptions, setUsage } from '.
 
 const FIRST_SENTENCE = 'Hello, everyone, and welcome to a short lesson on supply and demand.';
 
-test('acceptance check 10: the bubble floats over another app and stops after 5 cumulative minutes', async ({
-  page,
-  t,
-}) => {
+test('the bubble floats over another app and stops after 5 cumulative minutes', async ({ page, t }) => {
   await launchCaptionsTab(page, t);
   await startCaptions(page, t);
   await advanceClock(page, 9);

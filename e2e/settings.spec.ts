@@ -2,15 +2,20 @@ import { deleteAllData, getButton, openDeletionSheet } from './support/account';
 import { addReadyItem } from './support/accountMedia';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { readStoredItems } from './support/importMedia';
 import { getAuthorizationHeaders, launchAsGuest, openTab, setPreviewOptions } from './support/preview';
 
-test('acceptance 12: Delete all my data signs out and empties the Library', async ({ page, t }) => {
+test('Delete all my data signs out and empties the Library', async ({ page, t }) => {
   await launchAsGuest(page, t);
   await addReadyItem(page, t);
+  const headers = await getAuthorizationHeaders(page);
 
   await deleteAllData(page, t);
 
   await expect(page.getByText(t('account:deletion.deleted.title'))).toBeVisible();
+  // A new guest's Library would also be empty if the old records and account remained.
+  expect(await readStoredItems(page)).toEqual([]);
+  expect((await page.request.get(`${API_URL}/me`, { headers })).status()).toBe(401);
   await getButton(page, t('account:signIn.guest')).click();
   await expect(page.getByText(t('library:empty.title'))).toBeVisible();
 });
