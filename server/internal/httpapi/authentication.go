@@ -24,14 +24,14 @@ const (
 
 type tokenRequirement int
 
-// The zero value is the strictest, so a route that the spec does not list is protected.
+// The zero value is the strictest, so a route that the OpenAPI file does not list is protected.
 const (
 	tokenRequired tokenRequirement = iota
 	tokenOptional
 	tokenIgnored
 )
 
-// authenticateRequests applies each operation's security requirement from the spec.
+// authenticateRequests applies each operation's security requirement from the OpenAPI file.
 func authenticateRequests(spec *openapi3.T, authenticator Authenticator) gin.HandlerFunc {
 	requirementByRoute := listTokenRequirements(spec)
 	return func(c *gin.Context) {

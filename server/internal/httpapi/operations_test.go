@@ -21,7 +21,7 @@ import (
 	"dogear/server/internal/storage"
 )
 
-// publicRoutes repeats the spec on purpose: making an operation public must take two edits.
+// publicRoutes repeats the OpenAPI file on purpose: making an operation public must take two edits.
 var publicRoutes = []string{
 	"POST /auth/guest", "POST /auth/email", "POST /auth/verify", "POST /auth/apple", "POST /auth/google",
 	"POST /billing/apple-notifications", "GET /healthz", "GET /readyz",
@@ -45,7 +45,7 @@ func sendToRoute(client *apptest.Client, route string, itemID uuid.UUID, body an
 	return client.Send(method, strings.NewReplacer("{id}", itemID.String(), "{quality}", "balanced").Replace(path), body)
 }
 
-func namesAnItem(route string, operation *openapi3.Operation) bool {
+func hasItemID(route string, operation *openapi3.Operation) bool {
 	if strings.Contains(route, "{id}") {
 		return true
 	}
@@ -107,7 +107,7 @@ func TestNoOperationAnswersForAnotherUsersItem(t *testing.T) {
 	})
 
 	for route, operation := range listOperations(t) {
-		if !namesAnItem(route, operation) {
+		if !hasItemID(route, operation) {
 			continue
 		}
 		owner, otherUser := server.NewGuest(), server.NewGuest()
