@@ -70,6 +70,8 @@ test('the summary is copied with its key points', async ({ page }) => {
 test('a charge that the server has lost is repeated only on request', async ({ page }) => {
   await failGeneration(page, 'summary', 402, 'charge_required');
   await getExactButton(page, 'Regenerate').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await failGeneration(page, 'summary', 402, 'charge_required');
   await Promise.all([page.waitForRequest('**/usage/charge'), getExactButton(page, 'Use 12 minutes and retry').click()]);
   await expect(page.getByRole('alert')).toBeHidden();
 });

@@ -53,8 +53,8 @@ export function useDownloadMedia(): Mutation<string> {
   return useReportedMutation(useServices().pipeline.downloadMedia);
 }
 
-export function useRestoreCharge(): Mutation<string> {
-  return useReportedMutation(useServices().restoreCharge);
+export function useAllowNewCharge(): (itemId: string) => void {
+  return useServices().allowNewCharge;
 }
 
 export function useOpenUrl(): Mutation<string> {

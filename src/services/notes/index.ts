@@ -13,7 +13,7 @@ export interface NotesServices {
   quizzes: QuizService;
   chat: ChatService;
   editSegment: TranscriptSync['editSegment'];
-  restoreCharge: TranscriptSync['restoreCharge'];
+  allowNewCharge: TranscriptSync['allowNewCharge'];
   /** Deletes an item's summaries, quizzes and chat. Delete the item first, so that a late response is not stored. */
   deleteNotes(itemId: string): Promise<void>;
 }
@@ -30,7 +30,7 @@ export async function createNotesServices(dependencies: CoreServices & AccountSe
     quizzes: createQuizService(dependencies, quizRepository, transcriptSync),
     chat: createChatService(dependencies, chatRepository, transcriptSync),
     editSegment: transcriptSync.editSegment,
-    restoreCharge: transcriptSync.restoreCharge,
+    allowNewCharge: transcriptSync.allowNewCharge,
     async deleteNotes(itemId) {
       const repositories = [summaryRepository, quizRepository, chatRepository];
       await Promise.all(repositories.map((repository) => repository.deleteByItem(itemId)));

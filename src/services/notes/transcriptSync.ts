@@ -27,8 +27,8 @@ export interface TranscriptSync {
    * Throws `charge_required` when the server has lost a free user's charge.
    */
   runGeneration<Result>(itemId: string, generate: () => Promise<Result>): Promise<Generated<Result>>;
-  /** Charges the item's minutes again after `charge_required`. It needs a free user's consent. */
-  restoreCharge(itemId: string): Promise<void>;
+  /** Allows the item's next generation to charge its minutes again, if the server still lacks the charge. */
+  allowNewCharge(itemId: string): void;
   /** Stores a correction. Throws `invalid_request` when `text` is blank or exceeds `MAX_SEGMENT_LENGTH`. */
   editSegment(itemId: string, segmentId: number, text: string): Promise<void>;
 }
@@ -37,6 +37,7 @@ export function createTranscriptSync(dependencies: CoreServices & AccountService
   const { api, entitlement, items, segments, usage } = dependencies;
   // Serializes edits and reads, so that an upload never pairs a new version with old text.
   const enqueue = createSerialQueue();
+  const chargeableItemIds = new Set<string>();
 
   function requireItem(itemId: string): Item {
     const item = items.get(itemId);
@@ -79,13 +80,13 @@ export function createTranscriptSync(dependencies: CoreServices & AccountService
   }
 
   /** Prepares a new upload when `error` shows that the server's state differs from the device's. Rethrows any other. */
-  async function recoverServerState(itemId: string, error: unknown): Promise<void> {
+  async function recoverServerState(itemId: string, error: unknown, canCharge: boolean): Promise<void> {
     if (hasErrorCode(error, 'transcript_outdated')) {
       const serverItem = await api.getItem(itemId);
       await items.update(itemId, { transcriptVersion: serverItem.transcriptVersion + 1 });
     } else if (hasErrorCode(error, 'not_found')) {
       await items.update(itemId, { uploadedTranscriptVersion: 0 });
-    } else if (hasErrorCode(error, 'charge_required') && entitlement.store.getState().isPro) {
+    } else if (hasErrorCode(error, 'charge_required') && canCharge) {
       await restoreCharge(itemId);
     } else {
       throw error;
@@ -93,14 +94,15 @@ export function createTranscriptSync(dependencies: CoreServices & AccountService
   }
 
   return {
-    restoreCharge,
+    allowNewCharge: (itemId) => void chargeableItemIds.add(itemId),
     async runGeneration(itemId, generate) {
+      const canCharge = chargeableItemIds.delete(itemId) || entitlement.store.getState().isPro;
       await usage.settleCharge(itemId);
       for (let recoveryCount = 0; recoveryCount < MAX_RECOVERY_COUNT; recoveryCount++) {
         try {
           return await requestGeneration(itemId, generate);
         } catch (error) {
-          await recoverServerState(itemId, error);
+          await recoverServerState(itemId, error, canCharge);
         }
       }
       return requestGeneration(itemId, generate);
