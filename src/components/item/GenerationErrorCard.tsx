@@ -7,7 +7,7 @@ import { useItemScreen } from '@/hooks/useItemScreen';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { getChargeMinutes } from '@/lib/time';
 import type { Failure } from '@/types/errors';
-import { getLanguageName } from '@/types/language';
+import { getLanguageName, isLanguageCode } from '@/types/language';
 
 import { needsUserAction } from './needsUserAction';
 import { RestoreChargeButton } from './RestoreChargeButton';
@@ -28,8 +28,10 @@ export function GenerationErrorCard({
   onRetry,
   onSelectLang,
 }: GenerationErrorCardProps): ReactElement {
-  const { t } = useTranslation('item');
+  const { t } = useTranslation(['item', 'common']);
   const { durationSec, sourceLang } = useItemScreen().item;
+  const getLocalName = (lang: string): string =>
+    isLanguageCode(lang) ? t(`common:languages.${lang}`) : getLanguageName(lang);
   const openPaywall = useOpenPaywall();
   const isChargeLost = failure.code === 'charge_required';
   return (
@@ -42,7 +44,7 @@ export function GenerationErrorCard({
       {failure.code === 'translation_unavailable' && sourceLang !== null && onSelectLang && (
         <Button
           variant="secondary"
-          label={t('failure.useSpokenLang', { language: getLanguageName(sourceLang) })}
+          label={t('failure.useSpokenLang', { language: getLocalName(sourceLang) })}
           onPress={() => onSelectLang(sourceLang)}
         />
       )}
