@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { Root } from '@/Root';
 import type { Adapters } from '@/types/adapters';
 
+import { acquireTabLock } from './acquireTabLock';
 import { mountDevPanel } from './panel/mountDevPanel';
 import { createPreviewEnvironment } from './previewEnvironment';
 import { createPreviewAccountAdapters } from './standIns/account';
@@ -13,6 +14,7 @@ import { loadPreviewStorageAdapters } from './standIns/storage';
 import { createPreviewSystemAdapters } from './standIns/system';
 
 async function startPreview(): Promise<void> {
+  await acquireTabLock();
   const environment = createPreviewEnvironment();
   const storageAdapters = await loadPreviewStorageAdapters(environment);
   const adapters: Adapters = {

@@ -2,6 +2,13 @@
   display: none;
 }
 
+#tab-notice {
+  margin: 0;
+  padding: 24px;
+  background: #f1eada;
+  font: 16px sans-serif;
+}
+
 @media (min-width: 720px) {
   html {
     display: flex;
