@@ -46,9 +46,7 @@ function synthesizeLecture({ name, wordsPerMinute }: Sample): Utterance[] {
   const lecture = readFileSync(path.join(SOURCE_DIRECTORY, `${name}.txt`), 'utf8');
   const paragraphs = lecture.trim().split('\n\n');
   return paragraphs.flatMap((paragraph, slideIndex) =>
-    paragraph
-      .split('\n')
-      .map((text) => ({ text, slideIndex, pcm: synthesizeSpeech(text, wordsPerMinute) })),
+    paragraph.split('\n').map((text) => ({ text, slideIndex, pcm: synthesizeSpeech(text, wordsPerMinute) })),
   );
 }
 
