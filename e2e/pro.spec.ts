@@ -4,8 +4,8 @@ import { deleteAllData, getButton, openPaywallFromSettings, purchasePro } from '
 import { generateRecording, pickTenMinuteVideo } from './support/accountMedia';
 import { API_URL } from './support/environment';
 import { expect, test, type Translate } from './support/fixtures';
-import { chooseFile, returnToLibrary, submitImport } from './support/importMedia';
-import { launchAsGuest, openTab, setPreviewOptions, setUsage } from './support/preview';
+import { chooseFile, returnToLibrary, SHORT_SAMPLE, submitImport } from './support/importMedia';
+import { getAuthorizationHeaders, launchAsGuest, openTab, setPreviewOptions, setUsage } from './support/preview';
 
 async function reachPaywallWithImport(page: Page, t: Translate) {
   await launchAsGuest(page, t);
@@ -13,10 +13,7 @@ async function reachPaywallWithImport(page: Page, t: Translate) {
   await pickTenMinuteVideo(page, t);
 }
 
-test('acceptance 3: at 55/60, a 10-minute video from photos opens the Paywall and is not charged', async ({
-  page,
-  t,
-}) => {
+test('at 55/60, a 10-minute video from photos opens the Paywall and is not charged', async ({ page, t }) => {
   await reachPaywallWithImport(page, t);
 
   await expect(page.getByText('This video needs 10 minutes. You have 5 left today.')).toBeVisible();
@@ -24,6 +21,21 @@ test('acceptance 3: at 55/60, a 10-minute video from photos opens the Paywall an
   await expect(page.getByText(t('library:empty.title'))).toBeVisible();
   await openTab(page, t, 'settings');
   await expect(page.getByText('55/60')).toBeVisible();
+});
+
+test('a charge that the server refuses opens the Paywall, and a purchase continues the item', async ({ page, t }) => {
+  await launchAsGuest(page, t, { transcriberDelayMs: 0 });
+  await chooseFile(page, t, { sampleName: SHORT_SAMPLE });
+  await expect(page.getByText('of 60 left today')).toBeVisible();
+  // Another phone uses the minutes after this one has read the count.
+  const headers = await getAuthorizationHeaders(page);
+  await page.request.post(`${API_URL}/dev/usage`, { data: { minutesUsed: 59 }, headers });
+
+  await getButton(page, t('import:submit')).click();
+
+  await expect(page.getByText('This video needs 2 minutes. You have 1 left today.')).toBeVisible();
+  await purchasePro(page, t);
+  await expect(page.getByTestId('summary-overview')).toBeVisible();
 });
 
 test('a purchase continues the blocked import', async ({ page, t }) => {
@@ -34,7 +46,7 @@ test('a purchase continues the blocked import', async ({ page, t }) => {
   await expect(page.getByRole('heading', { name: 'Seminar' })).toBeVisible();
 });
 
-test('acceptance 11: Pro imports a 90-minute file with no limit and no ads', async ({ page, t }) => {
+test('Pro imports a 90-minute file with no limit and no ads', async ({ page, t }) => {
   test.slow();
   // Each window is one transaction, which is slow in the browser's SQLite.
   await launchAsGuest(page, t, { transcriberDelayMs: 0, transcriberWindowSec: 1800 });

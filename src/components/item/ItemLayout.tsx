@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useItem } from '@/hooks/useItem';
 import { ItemScreenContext, useCreateItemScreen } from '@/hooks/useItemScreen';
 import { useOpenChat } from '@/hooks/useOpenChat';
+import { usePaywallOnRefusedCharge } from '@/hooks/usePaywallOnRefusedCharge';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 import type { Item } from '@/types/item';
 
@@ -40,6 +41,7 @@ function ItemFrame({ item, children }: { item: Item; children: ReactNode }): Rea
   const { playback } = itemScreen;
   // A screen on top, such as the Paywall or another item, leaves this one mounted and its controls out of reach.
   useFocusEffect(useCallback(() => playback.pause, [playback]));
+  usePaywallOnRefusedCharge(item);
 
   return (
     <ItemScreenContext value={itemScreen}>
