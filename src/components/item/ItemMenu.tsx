@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Menu } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,7 +18,7 @@ import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useUsage } from '@/hooks/useUsage';
 import { getChargeMinutes } from '@/lib/time';
 import { getSourceUrlAtTime } from '@/services/notes/timestampUrl';
-import { RADIUS, SPACING, useColors, type ColorRole } from '@/theme';
+import { CONTROL_HEIGHT, RADIUS, SPACING, useColors, type ColorRole } from '@/theme';
 import { isProcessing, MAX_TITLE_LENGTH } from '@/types/item';
 
 import { TextEditSheet } from './TextEditSheet';
@@ -30,6 +31,7 @@ export function ItemMenu(): ReactElement {
   const { item, playback } = useItemScreen();
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const menuWidth = Math.min(MENU_WIDTH * fontScale, width - SPACING.lg);
   const [openView, setOpenView] = useState<'menu' | 'rename' | 'transcribeAgain' | null>(null);
   const closeView = (): void => setOpenView(null);
@@ -89,7 +91,8 @@ export function ItemMenu(): ReactElement {
         <Menu
           visible
           onDismiss={closeView}
-          anchorPosition="bottom"
+          // Paper's own position is in window coordinates, which is wrong when the app does not fill the window.
+          style={{ top: insets.top + CONTROL_HEIGHT, left: 'auto', right: insets.right + SPACING.sm }}
           overlayAccessibilityLabel={t('common:close')}
           anchor={menuButton}
           contentStyle={[
