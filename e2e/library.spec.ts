@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { API_URL } from './support/environment';
 import { expect, test, type Translate } from './support/fixtures';
 import { importSampleFile, readStoredItems, returnToLibrary, SHORT_SAMPLE } from './support/importMedia';
-import { getAuthorizationHeaders, launchAsGuest, openTab, setPreviewOptions } from './support/preview';
+import { getAuthorizationHeaders, launchAsGuest, openTab, setPlan, setPreviewOptions } from './support/preview';
 import { seedItems } from './support/seedLibrary';
 
 async function swipeRow(page: Page, title: string) {
@@ -69,6 +69,18 @@ test('Undo restores an item that was swiped away', async ({ page, t }) => {
   await page.getByRole('button', { name: t('library:deletion.undo') }).click();
 
   await expect(page.getByText('Design review', { exact: true })).toBeVisible();
+});
+
+test('the Undo message does not cover the + button of a Pro user', async ({ page, t }) => {
+  await setPlan(page, 'pro');
+  await seedItems(page, [{ title: 'Design review' }]);
+  await expect(page.getByTestId('ad-banner')).toHaveCount(0);
+
+  await deleteFromMenu(page, t, 'Design review');
+
+  const undoBox = (await page.getByRole('button', { name: t('library:deletion.undo') }).boundingBox())!;
+  const addBox = (await page.getByRole('button', { name: t('library:add'), exact: true }).boundingBox())!;
+  expect(addBox.y + addBox.height).toBeLessThan(undoBox.y);
 });
 
 test('Undo brings the last row of a list back into view', async ({ page, t }) => {

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AdBanner } from '@/components/ads/AdBanner';
-import { FloatingButton } from '@/components/ui/FloatingButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useImportActions, useIncomingShares } from '@/hooks/useImportSource';
+import { useIncomingShares } from '@/hooks/useImportSource';
 import { useLibraryItems, useLibrarySearch, usePreloadTranscripts } from '@/hooks/useLibraryItems';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
+import { AddButton } from './AddButton';
 import { EmptyLibrary } from './EmptyLibrary';
 import { ItemList } from './ItemList';
 import { MinutesButton } from './MinutesButton';
@@ -19,7 +19,6 @@ import { SearchResultList } from './SearchResultList';
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation('library');
   const items = useLibraryItems();
-  const { openImport } = useImportActions();
   const [query, setQuery] = useState('');
   const search = useLibrarySearch(items, query);
   const preloadTranscripts = usePreloadTranscripts();
@@ -42,7 +41,7 @@ export function LibraryScreen(): ReactElement {
       )}
       <View style={styles.content}>
         {renderContent()}
-        {!search && <FloatingButton icon="add" label={t('add')} onPress={() => openImport(null)} />}
+        {!search && <AddButton />}
       </View>
       <AdBanner />
     </Screen>

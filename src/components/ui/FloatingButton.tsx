@@ -16,11 +16,19 @@ interface FloatingButtonProps {
   icon: IconName;
   label: string;
   isLabelVisible?: boolean;
+  /** Further distance from the bottom, to clear something that lies over the parent. */
+  bottomOffset?: number;
   onPress(): void;
 }
 
 /** Floats in the bottom right corner of its parent. */
-export function FloatingButton({ icon, label, isLabelVisible = false, onPress }: FloatingButtonProps): ReactElement {
+export function FloatingButton({
+  icon,
+  label,
+  isLabelVisible = false,
+  bottomOffset = 0,
+  onPress,
+}: FloatingButtonProps): ReactElement {
   const colors = useColors();
   return (
     <PressableView
@@ -29,7 +37,7 @@ export function FloatingButton({ icon, label, isLabelVisible = false, onPress }:
       style={[
         styles.button,
         isLabelVisible && styles.extended,
-        { backgroundColor: colors.primary, boxShadow: `0 6px 16px ${colors.primary}59` },
+        { marginBottom: bottomOffset, backgroundColor: colors.primary, boxShadow: `0 6px 16px ${colors.primary}59` },
       ]}
     >
       <Icon name={icon} size={isLabelVisible ? 22 : 30} color="onPrimary" />
