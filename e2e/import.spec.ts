@@ -22,6 +22,7 @@ import {
 } from './support/importMedia';
 import { createVideoPage, test } from './support/linkServer';
 import { launchAsGuest, openTab, setPreviewOptions, setUsage } from './support/preview';
+import { seedItems } from './support/seedLibrary';
 
 /** Each contains "dough", so the assertion holds whichever of them the summary quotes. */
 const BREAD_SENTENCES = [
@@ -99,6 +100,18 @@ test('a page with no media names the cause and offers a file import', async ({ p
 
   await expect(page.getByRole('alert')).toContainText(t('errors:links.no_media.title'));
   await expect(page.getByRole('button', { name: t('import:link.importFile') })).toBeVisible();
+});
+
+test('Import a file on a failed link opens the file picker', async ({ page, t }) => {
+  const failure = { code: 'link_unavailable', reason: 'private' } as const;
+  await seedItems(page, [
+    { title: 'Private talk', sourceType: 'link', status: 'failed', failure, transcriptVersion: 0 },
+  ]);
+  await page.getByText('Private talk').click();
+
+  await page.getByRole('button', { name: t('item:failure.importFile') }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Files' })).toBeVisible();
 });
 
 test('offline, a pasted link creates no item, and an existing item still opens', async ({ page, t }) => {

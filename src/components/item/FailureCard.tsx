@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { ErrorCard } from '@/components/ui/ErrorCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCancelItem } from '@/hooks/useCancelItem';
 import { useFailureText } from '@/hooks/useFailureText';
+import { useImportActions } from '@/hooks/useImportSource';
 import { useRetryItem } from '@/hooks/useRetryItem';
 import { RADIUS, SPACING, useColors } from '@/theme';
 import { needsTranscript, type Item } from '@/types/item';
@@ -19,7 +19,7 @@ import { RestoreChargeButton } from './RestoreChargeButton';
 /** Says why processing stopped and what is safe, which depends on the step that failed. It collapses to make room for reading. */
 export function FailureCard({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation(['item', 'common']);
-  const router = useRouter();
+  const { browseFiles } = useImportActions();
   const retryItem = useRetryItem();
   const cancelItem = useCancelItem();
   const failure = item.failure ?? { code: 'unexpected' };
@@ -69,12 +69,7 @@ export function FailureCard({ item }: { item: Item }): ReactElement {
         <Button variant="secondary" label={t('failure.keepOld')} onPress={() => cancelItem(item.id)} />
       )}
       {!item.isTranscribingAgain && canImportInstead && (
-        <Button
-          variant="secondary"
-          icon="document-outline"
-          label={t('failure.importFile')}
-          onPress={() => router.push('/import')}
-        />
+        <Button variant="secondary" icon="document-outline" label={t('failure.importFile')} onPress={browseFiles} />
       )}
     </ErrorCard>
   );
