@@ -10,6 +10,7 @@ import type { TimedText } from '@/types/item';
 
 import { expect, test, type Translate } from './fixtures';
 import { importSampleFile } from './importMedia';
+import { createVideoPage } from './linkServer';
 import { launchAsGuest } from './preview';
 
 type GenerationRoute = 'summary' | 'quiz' | 'chat';
@@ -141,9 +142,8 @@ export function createSubtitledSite(
   const durationSec = (segments.at(-1)?.endMs ?? 0) / 1000 - 0.5;
   const source = ['-f', 'lavfi', '-i', 'anullsrc=sample_rate=8000:channel_layout=mono'];
   execFileSync('ffmpeg', ['-v', 'error', '-y', ...source, '-t', `${durationSec}`, '-b:a', '8k', path]);
-  const track = `<track kind="subtitles" srclang="${lang}" src="talk.vtt">`;
   return {
-    'index.html': `<!doctype html><html lang="${lang}"><meta charset="utf-8"><title>${title}</title><video><source src="talk.mp3">${track}</video>`,
+    'index.html': createVideoPage(title, 'talk.mp3', 'talk.vtt', lang),
     'talk.mp3': readFileSync(path),
     'talk.vtt': formatVtt(segments),
   };
