@@ -23,19 +23,19 @@ describe('rankSearchResults', () => {
 });
 
 describe('createSnippet', () => {
-  it('keeps a short lead', () => {
+  it('keeps a short prefix', () => {
     expect(createSnippet('We met at the café.', 'cafe')).toEqual({
       text: 'We met at the café.',
       ranges: [{ start: 14, end: 18 }],
     });
   });
 
-  it('cuts a long lead at a word', () => {
+  it('cuts a long prefix at a word', () => {
     const { text } = createSnippet('After a very long walk through the old harbour we met at the café.', 'cafe');
     expect(text).toBe('…the old harbour we met at the café.');
   });
 
-  it('cuts a long lead that has no spaces', () => {
+  it('cuts a long prefix that has no spaces', () => {
     expect(createSnippet(`${'海'.repeat(50)}珊瑚`, '珊').text).toBe(`…${'海'.repeat(32)}珊瑚`);
   });
 });

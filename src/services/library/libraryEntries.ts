@@ -11,8 +11,8 @@ const RECENT_PERIODS = [
   { period: 'yesterday', daysAgo: 1 },
   { period: 'lastWeek', daysAgo: 6 },
 ] as const;
-/** The characters of a snippet before its match. A longer lead would push the match past the visible lines. */
-const SNIPPET_LEAD_LENGTH = 32;
+/** The characters of a snippet before its match. A longer prefix would push the match past the visible lines. */
+const SNIPPET_PREFIX_LENGTH = 32;
 
 /** A recent period, or the first millisecond of a month. */
 export type Period = 'today' | 'yesterday' | 'lastWeek' | number;
@@ -68,11 +68,11 @@ export function rankSearchResults(
 /** Shortens the start of `excerpt`, at a word where the script has spaces, and locates `query` in the result. */
 export function createSnippet(excerpt: string, query: string): { text: string; ranges: TextRange[] } {
   const matchStart = findMatchRanges(excerpt, query)[0]?.start ?? 0;
-  const lead = Array.from(excerpt.slice(0, matchStart));
-  const shortLead = lead
-    .slice(-SNIPPET_LEAD_LENGTH)
+  const prefix = Array.from(excerpt.slice(0, matchStart));
+  const shortPrefix = prefix
+    .slice(-SNIPPET_PREFIX_LENGTH)
     .join('')
     .replace(/^\S*\s/, '');
-  const text = lead.length > SNIPPET_LEAD_LENGTH ? `…${shortLead}${excerpt.slice(matchStart)}` : excerpt;
+  const text = prefix.length > SNIPPET_PREFIX_LENGTH ? `…${shortPrefix}${excerpt.slice(matchStart)}` : excerpt;
   return { text, ranges: findMatchRanges(text, query) };
 }
