@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 
 /** A fake advertisement in the banner's slot. */
 export function FakeAd(): ReactElement {
   return (
     <>
-      <AppText variant="captionStrong" numberOfLines={1}>
+      <BaseText variant="captionStrong" numberOfLines={1}>
         Example Stationery
-      </AppText>
-      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+      </BaseText>
+      <BaseText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
         Notebooks at example.org
-      </AppText>
+      </BaseText>
     </>
   );
 }

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { createFakeStorageAdapters } from '@test/fakes/storage';
 
-import { searchTranscripts } from './searchIndex';
+import { findLibraryMatches } from './searchIndex';
 import { createSegmentRepository } from './segmentRepository';
 import { openSqlDatabase } from './sqlDatabase';
 
@@ -15,7 +15,7 @@ async function storeTranscript(texts: string[]) {
   const database = openSqlDatabase(createFakeStorageAdapters().openSqlConnection);
   const segments = createSegmentRepository(database);
   await segments.replaceAll('item-1', toSegments(texts));
-  return { segments, search: async (query: string) => (await searchTranscripts(database, query)).get('item-1') };
+  return { segments, search: async (query: string) => (await findLibraryMatches(database, query)).get('item-1') };
 }
 
 it.each([

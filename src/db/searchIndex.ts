@@ -52,7 +52,7 @@ export async function rebuildSearchDocument(connection: SqlConnection, itemId: s
 }
 
 /** Searches every complete transcript. Returns the matches by item ID. */
-export async function searchTranscripts(database: SqlDatabase, query: string): Promise<Map<string, TranscriptMatch>> {
+export async function findLibraryMatches(database: SqlDatabase, query: string): Promise<Map<string, TranscriptMatch>> {
   const foldedQuery = foldQuery(query);
   const matchesByItemId = new Map<string, TranscriptMatch>();
   if (foldedQuery === '') return matchesByItemId;

@@ -47,7 +47,7 @@ export function useLibrarySearch(items: Item[], query: string): LibrarySearch | 
   const revisionsByItemId = useStore(segments.store, (state) => state.revisionsByItemId);
   const { data, isError } = useQuery({
     queryKey: ['librarySearch', query, revisionsByItemId],
-    queryFn: async ({ signal }) => ({ query, matchesByItemId: await library.searchTranscripts(query, signal) }),
+    queryFn: async ({ signal }) => ({ query, matchesByItemId: await library.findLibraryMatches(query, signal) }),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { HighlightedHeading } from '@/components/ui/HighlightedHeading';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -40,13 +40,13 @@ export function AuthPage({ title, message, email, children }: AuthPageProps): Re
         <View style={styles.introduction}>
           {height / fontScale >= MIN_HEIGHT_WITH_ILLUSTRATION && <EnvelopeIllustration />}
           <HighlightedHeading isCentered>{title}</HighlightedHeading>
-          <AppText aria-live="polite" color="onSurfaceVariant" align="center" style={styles.message}>
+          <BaseText aria-live="polite" color="onSurfaceVariant" align="center" style={styles.message}>
             {message}
-          </AppText>
+          </BaseText>
           {email && (
-            <AppText variant="bodyStrong" align="center">
+            <BaseText variant="bodyStrong" align="center">
               {email}
-            </AppText>
+            </BaseText>
           )}
         </View>
         {children}

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppLogo } from '@/components/ui/AppLogo';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Button } from '@/components/ui/Button';
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { IconButton } from '@/components/ui/IconButton';
@@ -67,14 +67,14 @@ export function SignInScreen(): ReactElement {
         <View style={styles.hero}>
           <View style={styles.brand}>
             <AppLogo size={48} />
-            <AppText role="heading" variant="display" style={styles.name}>
+            <BaseText role="heading" variant="display" style={styles.name}>
               Dogear
-            </AppText>
+            </BaseText>
           </View>
           {hasIllustration && <NotesIllustration width={illustrationWidth} />}
-          <AppText variant={hasIllustration ? 'title' : 'readingStrong'} align="center" style={styles.tagline}>
+          <BaseText variant={hasIllustration ? 'title' : 'readingStrong'} align="center" style={styles.tagline}>
             {t(!currentUser ? 'signIn.tagline' : currentUser.isGuest ? 'signIn.guestTagline' : 'signIn.expiredTagline')}
-          </AppText>
+          </BaseText>
         </View>
         <View style={styles.methods}>
           {deletionStatus && <DeletionNotice status={deletionStatus} />}
@@ -90,9 +90,9 @@ export function SignInScreen(): ReactElement {
           />
           {!currentUser && renderMethod('guest')}
         </View>
-        <AppText variant="caption" color="onSurfaceVariant" align="center" style={styles.privacyNote}>
+        <BaseText variant="caption" color="onSurfaceVariant" align="center" style={styles.privacyNote}>
           {t('signIn.privacyNote')}
-        </AppText>
+        </BaseText>
         <LegalLinks />
       </ScrollView>
     </Screen>

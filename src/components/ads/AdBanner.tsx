@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Button } from '@/components/ui/Button';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
@@ -26,16 +26,16 @@ export function AdBanner(): ReactElement | null {
       style={[styles.banner, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
     >
       <View style={[styles.badge, { backgroundColor: colors.surfaceVariant }]}>
-        <AppText variant="label" color="onSurfaceVariant">
+        <BaseText variant="label" color="onSurfaceVariant">
           {t('ad.badge')}
-        </AppText>
+        </BaseText>
       </View>
       <View style={styles.content}>
         {AdContent && <AdContent />}
         {hasPlaceholder && (
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <BaseText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {t('ad.placeholder')}
-          </AppText>
+          </BaseText>
         )}
       </View>
       <Button

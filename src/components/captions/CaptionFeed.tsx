@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCaptionState, useCopyCaptions } from '@/hooks/useCaptions';
@@ -44,9 +44,9 @@ function RunStatus({ isRunning }: { isRunning: boolean }): ReactElement {
   const { t } = useTranslation('captions');
   const elapsedSec = useCaptionState((state) => state.elapsedSec);
   return (
-    <AppText variant="label" style={[styles.status, styles.secondaryText]}>
+    <BaseText variant="label" style={[styles.status, styles.secondaryText]}>
       {t(isRunning ? 'feed.live' : 'feed.ended')} · {formatTimestamp(elapsedSec * 1000)}
-    </AppText>
+    </BaseText>
   );
 }
 
@@ -95,12 +95,12 @@ function ListeningHint(): ReactElement {
   return (
     <View style={styles.hint}>
       <Icon name={source === 'apps' ? 'albums-outline' : 'mic-outline'} size={32} tint={ARTWORK_COLORS.yellow} />
-      <AppText variant="heading" align="center" style={styles.primaryText}>
+      <BaseText variant="heading" align="center" style={styles.primaryText}>
         {t('feed.listening')}
-      </AppText>
-      <AppText variant="caption" align="center" style={styles.secondaryText}>
+      </BaseText>
+      <BaseText variant="caption" align="center" style={styles.secondaryText}>
         {t(`feed.hint.${source}`)}
-      </AppText>
+      </BaseText>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { getDirectionStyles } from '@/components/item/directionStyles';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { isRightToLeftText } from '@/lib/textDirection';
 import { MEDIA_COLORS } from '@/theme';
 
@@ -19,13 +19,13 @@ export function CaptionText({ original, translation, isDimmed = false }: Caption
   return (
     <View style={isDimmed && styles.dimmed}>
       {translation !== null && (
-        <AppText variant="caption" style={[styles.original, getDirectionStyle(original)]}>
+        <BaseText variant="caption" style={[styles.original, getDirectionStyle(original)]}>
           {original}
-        </AppText>
+        </BaseText>
       )}
-      <AppText variant="readingStrong" style={[styles.main, getDirectionStyle(mainText)]}>
+      <BaseText variant="readingStrong" style={[styles.main, getDirectionStyle(mainText)]}>
         {mainText}
-      </AppText>
+      </BaseText>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
@@ -60,7 +60,7 @@ export function CaptionsScreen(): ReactElement {
       <TabHeader title={t('common:tabs.captions')} />
       {/* The key returns the content to its top, where the feed and the notice are, when either appears. */}
       <ScrollView key={isRunning ? 'running' : noticeKind} contentContainerStyle={styles.content}>
-        {isIntroduction && <AppText color="onSurfaceVariant">{t(`subtitle.${source}`)}</AppText>}
+        {isIntroduction && <BaseText color="onSurfaceVariant">{t(`subtitle.${source}`)}</BaseText>}
         {noticeKind && <CaptionNotice kind={noticeKind} onUseMicrophone={switchToMicrophone} />}
         {hasFeed ? <CaptionFeed /> : hasRoomForExample && <CaptionExample source={source} />}
         {hasOverlay && !isRunning && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -54,10 +54,10 @@ export function PermissionSheet({
             <View key={name} style={styles.step}>
               <IconTile icon={isGranted ? 'checkmark' : icon} tone={isGranted ? 'success' : 'primary'} />
               <View style={styles.texts}>
-                <AppText variant="bodyStrong">{t(`explainer.${name}.title`)}</AppText>
-                <AppText variant="caption" color="onSurfaceVariant">
+                <BaseText variant="bodyStrong">{t(`explainer.${name}.title`)}</BaseText>
+                <BaseText variant="caption" color="onSurfaceVariant">
                   {t(isGranted ? 'explainer.allowed' : `explainer.${name}.message`)}
-                </AppText>
+                </BaseText>
               </View>
             </View>
           );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/theme';
 
@@ -11,9 +11,9 @@ export function PrivacyNote(): ReactElement {
   return (
     <View style={styles.row}>
       <Icon name="lock-closed-outline" size={16} color="onSurfaceVariant" />
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.text}>
+      <BaseText variant="caption" color="onSurfaceVariant" style={styles.text}>
         {t('privacy')}
-      </AppText>
+      </BaseText>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDirectionStyles } from '@/components/item/directionStyles';
 import { GenerationErrorCard } from '@/components/item/GenerationErrorCard';
 import { PlaybackChip } from '@/components/player/PlaybackChip';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -31,9 +31,9 @@ export function ExchangeView({ exchange: { question, answer } }: { exchange: Cha
     if (isPending) {
       return (
         <Card role="status" style={styles.reply}>
-          <AppText variant="caption" color="onSurfaceVariant">
+          <BaseText variant="caption" color="onSurfaceVariant">
             {t('waiting')}
-          </AppText>
+          </BaseText>
           <Skeleton width={190} />
           <Skeleton width={120} />
         </Card>
@@ -51,9 +51,9 @@ export function ExchangeView({ exchange: { question, answer } }: { exchange: Cha
   return (
     <>
       <View style={[styles.question, { backgroundColor: colors.primary }]}>
-        <AppText selectable color="onPrimary" style={getDirectionStyles(isRightToLeftText(question.text)).text}>
+        <BaseText selectable color="onPrimary" style={getDirectionStyles(isRightToLeftText(question.text)).text}>
           {question.text}
-        </AppText>
+        </BaseText>
       </View>
       {renderReply()}
     </>
@@ -65,9 +65,9 @@ function AnswerBubble({ answer }: { answer: AssistantMessage }): ReactElement {
   const copyText = useCopyText();
   return (
     <Card style={[styles.reply, styles.answer]}>
-      <AppText selectable style={getDirectionStyles(isRightToLeftText(answer.text)).text}>
+      <BaseText selectable style={getDirectionStyles(isRightToLeftText(answer.text)).text}>
         {answer.text}
-      </AppText>
+      </BaseText>
       <View style={styles.actions}>
         <View style={styles.citations}>
           {answer.citationsMs.map((positionMs, index) => (
@@ -91,9 +91,9 @@ function NotCoveredBubble(): ReactElement {
   return (
     <Card style={[styles.reply, styles.notCovered]}>
       <Icon name="information-circle-outline" color="onSurfaceVariant" />
-      <AppText color="onSurfaceVariant" style={styles.notCoveredText}>
+      <BaseText color="onSurfaceVariant" style={styles.notCoveredText}>
         {t('notCovered')}
-      </AppText>
+      </BaseText>
     </Card>
   );
 }

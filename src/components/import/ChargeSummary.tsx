@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { ListRow } from '@/components/ui/ListRow';
 import { UsageMeter } from '@/components/ui/UsageMeter';
 import { useIsPro } from '@/hooks/useIsPro';
@@ -30,9 +30,9 @@ export function ChargeSummary({ preview }: { preview: ImportPreview }): ReactEle
       />
       <UsageMeter usedMinutes={minutesUsed} limitMinutes={minutesLimit} chargeMinutes={count} label={remainder} />
       {isOverLimit && (
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.note}>
+        <BaseText variant="caption" color="onSurfaceVariant" style={styles.note}>
           {t(count > minutesLimit ? 'charge.overDailyLimit' : 'charge.overLimit', { limit: minutesLimit })}
-        </AppText>
+        </BaseText>
       )}
     </View>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ItemCaption } from '@/components/library/ItemCaption';
 import { QualityHint } from '@/components/models/QualityHint';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { LanguagePickerSheet } from '@/components/ui/LanguagePickerSheet';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -35,9 +35,9 @@ export function PreviewCard({ preview, requestedLang, onChangeLang }: PreviewCar
         <View style={styles.media}>
           <ThumbnailFrame uri={thumbnailUri} seed={title} durationSec={durationSec} width={THUMBNAIL_WIDTH} />
           <View style={styles.texts}>
-            <AppText variant="bodyStrong" numberOfLines={3}>
+            <BaseText variant="bodyStrong" numberOfLines={3}>
               {title}
-            </AppText>
+            </BaseText>
             <ItemCaption
               sourceType={preview.sourceType}
               detail={preview.sourceType === 'link' ? getHostName(preview.url) : undefined}
@@ -71,9 +71,9 @@ export function PreviewSkeleton({ label }: { label: string }): ReactElement {
       <View style={styles.media}>
         <Skeleton width={THUMBNAIL_WIDTH} height={69} />
         <View style={[styles.texts, styles.skeletonTexts]}>
-          <AppText role="status" variant="bodyStrong" color="onSurfaceVariant">
+          <BaseText role="status" variant="bodyStrong" color="onSurfaceVariant">
             {label}
-          </AppText>
+          </BaseText>
           <Skeleton width="60%" />
         </View>
       </View>

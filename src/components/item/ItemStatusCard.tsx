@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useItemScreen } from '@/hooks/useItemScreen';
 
-import { FailureCard } from './FailureCard';
+import { ItemFailureCard } from './ItemFailureCard';
 import { ProgressCard } from './ProgressCard';
 
 /** With large text the card scrolls inside this share of the window, so that the tabs stay reachable. */
@@ -20,7 +20,7 @@ export function ItemStatusCard(): ReactElement | null {
   if (item.status !== 'failed') return <ProgressCard item={item} status={item.status} />;
   return (
     <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height * MAX_WINDOW_HEIGHT_SHARE }}>
-      <FailureCard item={item} />
+      <ItemFailureCard item={item} />
     </ScrollView>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -31,12 +31,12 @@ export function ProgressCard({ item, status }: ProgressCardProps): ReactElement 
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" style={styles.title}>
+        <BaseText variant="bodyStrong" style={styles.title}>
           {progress ? t('progress.withPercent', { step, percent: Math.floor(progress.fraction * 100) }) : step}
-        </AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
+        </BaseText>
+        <BaseText variant="caption" color="onSurfaceVariant">
           {getDetail()}
-        </AppText>
+        </BaseText>
       </View>
       {progress ? (
         <ProgressBar fraction={progress.fraction} label={step} />

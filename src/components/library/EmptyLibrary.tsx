@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { useCardStyle } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
@@ -50,9 +50,9 @@ function SourceTile({ icon, label, onPress }: { icon: IconName; label: string; o
   return (
     <PressableView onPress={onPress} style={[useCardStyle(), styles.tile, { flexBasis: 80 * fontScale }]}>
       <IconTile icon={icon} />
-      <AppText variant="captionStrong" align="center">
+      <BaseText variant="captionStrong" align="center">
         {label}
-      </AppText>
+      </BaseText>
     </PressableView>
   );
 }

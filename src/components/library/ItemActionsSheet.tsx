@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -24,9 +24,9 @@ export function ItemActionsSheet({ item, onClose }: { item: Item; onClose(): voi
 
   return (
     <Sheet title={t('actions.title')} onClose={onClose}>
-      <AppText variant="readingStrong" numberOfLines={4}>
+      <BaseText variant="readingStrong" numberOfLines={4}>
         {item.title}
-      </AppText>
+      </BaseText>
       {item.failure && <ErrorCard failure={item.failure} onRetry={() => runAction(retryItem)} />}
       <ListCard>
         {isProcessing(item) && (

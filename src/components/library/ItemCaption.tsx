@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/theme';
 import type { SourceType } from '@/types/item';
@@ -15,9 +15,9 @@ export function ItemCaption({ sourceType, detail }: { sourceType: SourceType; de
   return (
     <View style={styles.row}>
       <Icon name={SOURCE_ICONS[sourceType]} size={14} color="onSurfaceVariant" />
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.text}>
+      <BaseText variant="caption" color="onSurfaceVariant" style={styles.text}>
         {[t(`sources.${sourceType}`), detail].filter(Boolean).join(' · ')}
-      </AppText>
+      </BaseText>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { useCardStyle } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableView } from '@/components/ui/PressableView';
@@ -62,9 +62,9 @@ export const ItemRow = memo(function ItemRow({ item, period, onOpenMenu }: ItemR
               tiltDegrees={item.createdAt % 2 === 0 ? -1.5 : 1}
             />
             <View style={styles.texts}>
-              <AppText variant="bodyStrong" numberOfLines={2}>
+              <BaseText variant="bodyStrong" numberOfLines={2}>
                 {item.title}
-              </AppText>
+              </BaseText>
               <ItemCaption sourceType={item.sourceType} detail={dateText} />
               <ItemStatusLine
                 item={item}

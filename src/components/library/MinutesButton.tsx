@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { useCardStyle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableView } from '@/components/ui/PressableView';
@@ -19,7 +19,7 @@ export function MinutesButton(): ReactElement {
   return (
     <PressableView onPress={() => router.navigate('/settings')} style={[useCardStyle(), styles.button]}>
       <Icon name={isPro ? 'infinite' : 'time-outline'} size={16} color="primary" />
-      <AppText variant="captionStrong">{isPro ? t('pro') : t('minutesLeft', { minutes: minutesLeft })}</AppText>
+      <BaseText variant="captionStrong">{isPro ? t('pro') : t('minutesLeft', { minutes: minutesLeft })}</BaseText>
     </PressableView>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { LibrarySearch } from '@/hooks/useLibraryItems';
@@ -25,9 +25,9 @@ export function SearchResultList({ search, onClear }: { search: LibrarySearch; o
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         results.length > 0 ? (
-          <AppText role="status" variant="captionStrong" color="onSurfaceVariant" style={styles.count}>
+          <BaseText role="status" variant="captionStrong" color="onSurfaceVariant" style={styles.count}>
             {t('search.count', { count: results.length })}
-          </AppText>
+          </BaseText>
         ) : null
       }
       ListEmptyComponent={

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Icon } from '@/components/ui/Icon';
 import { RADIUS, SPACING, useColors } from '@/theme';
 
@@ -48,9 +48,9 @@ function DeleteAction(): ReactElement {
     <View aria-hidden style={[styles.action, { backgroundColor: useColors().error }]}>
       <View style={styles.label}>
         <Icon name="trash-outline" size={22} color="surface" />
-        <AppText variant="captionStrong" color="surface">
+        <BaseText variant="captionStrong" color="surface">
           {t('delete')}
-        </AppText>
+        </BaseText>
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 import type { ModelState, Quality } from '@/types/model';
 
-import { AppText } from '../ui/AppText';
+import { BaseText } from '../ui/BaseText';
 import { ProgressBar } from '../ui/ProgressBar';
 import { ModelControls } from './ModelControls';
 import { ModelFailureCard } from './ModelFailureCard';
@@ -31,10 +31,10 @@ export function ModelRow({ quality, model, isActive }: ModelRowProps): ReactElem
     <View role="group" aria-label={name} style={styles.container}>
       <View style={styles.row}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <AppText variant="bodyStrong">{name}</AppText>
-          <AppText variant="caption" color="onSurfaceVariant" style={styles.description}>
+          <BaseText variant="bodyStrong">{name}</BaseText>
+          <BaseText variant="caption" color="onSurfaceVariant" style={styles.description}>
             {isIncomplete ? t(`status.${status}`, sizes) : t(`description.${quality}`, sizes)}
-          </AppText>
+          </BaseText>
         </View>
         <ModelControls quality={quality} model={model} isActive={isActive} />
       </View>

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { Tape } from '@/components/ui/Tape';
+import { TapeStrip } from '@/components/ui/TapeStrip';
 import type { PaywallTrigger } from '@/services/account/paywall';
 import { SPACING } from '@/theme';
 
@@ -27,15 +27,15 @@ export function BenefitList({ triggerKind, isUnlocked = false }: BenefitListProp
   const benefits = [...BENEFITS].sort((a, b) => Number(b.kind === triggerKind) - Number(a.kind === triggerKind));
   return (
     <Card style={styles.card}>
-      <Tape />
+      <TapeStrip />
       {benefits.map(({ kind, icon }) => (
         <View key={kind} style={styles.row}>
           <IconTile icon={icon} tone={isUnlocked ? 'success' : 'primary'} />
           <View style={styles.texts}>
-            <AppText variant="bodyStrong">{t(`benefits.${kind}.title`)}</AppText>
-            <AppText variant="caption" color="onSurfaceVariant">
+            <BaseText variant="bodyStrong">{t(`benefits.${kind}.title`)}</BaseText>
+            <BaseText variant="caption" color="onSurfaceVariant">
               {t(`benefits.${kind}.description`)}
-            </AppText>
+            </BaseText>
           </View>
           {isUnlocked && <Icon name="checkmark" color="success" />}
         </View>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppLogo } from '@/components/ui/AppLogo';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { HighlightedHeading } from '@/components/ui/HighlightedHeading';
 import { SPACING } from '@/theme';
 
@@ -24,9 +24,9 @@ export function PaywallHeader({ title, message, children }: PaywallHeaderProps):
         </View>
       )}
       <HighlightedHeading isCentered>{title}</HighlightedHeading>
-      <AppText color="onSurfaceVariant" align="center" style={styles.message}>
+      <BaseText color="onSurfaceVariant" align="center" style={styles.message}>
         {message}
-      </AppText>
+      </BaseText>
       {children}
     </View>
   );

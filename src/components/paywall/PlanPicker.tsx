@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Card, useCardStyle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableView } from '@/components/ui/PressableView';
@@ -53,20 +53,20 @@ export function PlanPicker({ plans, selectedPlanId, isDisabled, onSelect }: Plan
             />
             <View style={styles.texts}>
               <View style={styles.nameRow}>
-                <AppText variant="bodyStrong">{t(`plans.${plan.id}.name`)}</AppText>
+                <BaseText variant="bodyStrong">{t(`plans.${plan.id}.name`)}</BaseText>
                 {savingPercent > 0 && <StatusChip tone="success" label={t('plans.saving', { savingPercent })} />}
               </View>
-              <AppText variant="caption" color="onSurfaceVariant">
+              <BaseText variant="caption" color="onSurfaceVariant">
                 {t(`plans.${plan.id}.description`, { monthlyPrice: formatMonthlyPrice(plan) })}
-              </AppText>
+              </BaseText>
             </View>
             <View style={styles.price}>
-              <AppText variant="title" align="right">
+              <BaseText variant="title" align="right">
                 {plan.displayPrice}
-              </AppText>
-              <AppText variant="caption" color="onSurfaceVariant" align="right">
+              </BaseText>
+              <BaseText variant="caption" color="onSurfaceVariant" align="right">
                 {t(`plans.${plan.id}.period`)}
-              </AppText>
+              </BaseText>
             </View>
           </PressableView>
         );

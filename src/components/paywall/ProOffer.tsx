@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LegalLinks } from '@/components/account/LegalLinks';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Button } from '@/components/ui/Button';
 import { HighlightedHeading } from '@/components/ui/HighlightedHeading';
 import { NoticeCard } from '@/components/ui/NoticeCard';
@@ -56,9 +56,9 @@ export function ProOffer({ trigger }: { trigger: PaywallTrigger }): ReactElement
         isDisabled={!selectedPlan || restore.isPending || isAwaitingPro}
         onPress={() => selectedPlan && purchase.mutate(selectedPlan.id)}
       />
-      <AppText variant="caption" color="onSurfaceVariant" align="center" style={styles.renewal}>
+      <BaseText variant="caption" color="onSurfaceVariant" align="center" style={styles.renewal}>
         {selectedPlan && t(`plans.${selectedPlan.id}.renewal`, { price: selectedPlan.displayPrice })}
-      </AppText>
+      </BaseText>
       <LegalLinks />
     </View>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { PressableView } from '@/components/ui/PressableView';
 import { formatTimestamp } from '@/lib/time';
 import { MEDIA_COLORS, RADIUS, SPACING, useColors } from '@/theme';
@@ -36,9 +36,9 @@ export function VideoTile({ video, isOpening, onPress }: VideoTileProps): ReactE
           recyclingKey={video.id}
           style={StyleSheet.absoluteFill}
         />
-        <AppText variant="label" maxFontSizeMultiplier={1.3} style={styles.duration}>
+        <BaseText variant="label" maxFontSizeMultiplier={1.3} style={styles.duration}>
           {duration}
-        </AppText>
+        </BaseText>
         {isOpening && (
           <ActivityIndicator
             aria-hidden

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { PressableView } from '@/components/ui/PressableView';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useItemScreen, usePlaybackState } from '@/hooks/useItemScreen';
@@ -24,16 +24,16 @@ export function CompactControls({
   return (
     <>
       <PressableView aria-label={t('player.expand')} onPress={onExpand} style={styles.details}>
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.time}>
+        <BaseText variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.time}>
           {pendingText ?? (
             <>
-              <AppText testID="player-position" variant="captionStrong">
+              <BaseText testID="player-position" variant="captionStrong">
                 {formatTimestamp(playedSec * 1000)}
-              </AppText>
+              </BaseText>
               {` / ${formatTimestamp(item.durationSec * 1000)}`}
             </>
           )}
-        </AppText>
+        </BaseText>
         <View aria-hidden>
           <ProgressBar fraction={playedSec / Math.max(1, item.durationSec)} label={t('player.position')} />
         </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDownloadMedia } from '@/hooks/useItemActions';
 import type { Item } from '@/types/item';
@@ -15,10 +15,10 @@ export function MissingMediaNotice({ item, isUnplayable }: { item: Item; isUnpla
   return (
     <>
       <View role="status" style={styles.texts}>
-        <AppText variant="captionStrong">{t(isUnplayable ? 'player.unplayable' : 'player.missing')}</AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
+        <BaseText variant="captionStrong">{t(isUnplayable ? 'player.unplayable' : 'player.missing')}</BaseText>
+        <BaseText variant="caption" color="onSurfaceVariant">
           {t(canDownload ? 'player.downloadHint' : 'player.notesSafe')}
-        </AppText>
+        </BaseText>
       </View>
       {canDownload && (
         <IconButton

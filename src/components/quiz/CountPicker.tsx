@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { PressableView } from '@/components/ui/PressableView';
 import { playHaptic } from '@/lib/haptics';
 import { RADIUS, SPACING, useColors } from '@/theme';
@@ -35,12 +35,12 @@ export function CountPicker({
           onPress={() => selectCount(count)}
           style={[styles.option, count === value ? selectedStyle : { borderColor: colors.outlineVariant }]}
         >
-          <AppText variant="figure" color={count === value ? 'primary' : 'onSurface'} maxFontSizeMultiplier={1.4}>
+          <BaseText variant="figure" color={count === value ? 'primary' : 'onSurface'} maxFontSizeMultiplier={1.4}>
             {count}
-          </AppText>
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1} adjustsFontSizeToFit>
+          </BaseText>
+          <BaseText variant="caption" color="onSurfaceVariant" numberOfLines={1} adjustsFontSizeToFit>
             {t('setup.questions')}
-          </AppText>
+          </BaseText>
         </PressableView>
       ))}
     </View>

@@ -2,13 +2,13 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 
-import { AppText, type AppTextProps } from '@/components/ui/AppText';
+import { BaseText, type BaseTextProps } from '@/components/ui/BaseText';
 import { getToneColors, type Tone } from '@/components/ui/StatusChip';
 import { FONT_FAMILY, useColors } from '@/theme';
 
 const BLANK = '_____';
 
-interface PromptTextProps extends Omit<AppTextProps, 'children'> {
+interface PromptTextProps extends Omit<BaseTextProps, 'children'> {
   /** A question, or a sentence with a blank. */
   prompt: string;
   /** Fills the blank. */
@@ -22,7 +22,7 @@ export function PromptText({ prompt, answer, tone, ...textProps }: PromptTextPro
   const { content, background } = getToneColors(tone);
   const parts = prompt.split(BLANK);
   return (
-    <AppText
+    <BaseText
       {...textProps}
       accessibilityLabel={parts.length > 1 ? parts.join(answer ?? t('question.blank')) : undefined}
     >
@@ -36,7 +36,7 @@ export function PromptText({ prompt, answer, tone, ...textProps }: PromptTextPro
           {part}
         </Fragment>
       ))}
-    </AppText>
+    </BaseText>
   );
 }
 

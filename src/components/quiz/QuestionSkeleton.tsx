@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Tape } from '@/components/ui/Tape';
+import { TapeStrip } from '@/components/ui/TapeStrip';
 import { SPACING } from '@/theme';
 
 const OPTION_WIDTHS = ['55%', '40%', '65%', '45%'] as const;
@@ -15,10 +15,10 @@ export function QuestionSkeleton({ count }: { count: number }): ReactElement {
   return (
     <>
       <Card role="status" style={styles.prompt}>
-        <Tape />
-        <AppText variant="heading" color="onSurfaceVariant">
+        <TapeStrip />
+        <BaseText variant="heading" color="onSurfaceVariant">
           {t('setup.writing', { total: count })}
-        </AppText>
+        </BaseText>
         <Skeleton height={16} />
         <Skeleton height={16} width="60%" />
       </Card>

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDirectionStyles } from '@/components/item/directionStyles';
 import { useIsShortWindow } from '@/components/item/useIsShortWindow';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Card, useCardStyle } from '@/components/ui/Card';
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableView } from '@/components/ui/PressableView';
-import { Tape } from '@/components/ui/Tape';
+import { TapeStrip } from '@/components/ui/TapeStrip';
 import { useAnswerQuestion } from '@/hooks/useNotes';
 import { toFailure } from '@/lib/appError';
 import { playHaptic } from '@/lib/haptics';
@@ -76,10 +76,10 @@ export function QuestionView({ quiz, question, questionIndex, onClose }: Questio
         </View>
       )}
       <Card style={[styles.prompt, isShortWindow && styles.densePrompt]}>
-        <Tape />
-        <AppText role="heading" variant="heading" color="onSurfaceVariant" style={styles.position}>
+        <TapeStrip />
+        <BaseText role="heading" variant="heading" color="onSurfaceVariant" style={styles.position}>
           {t('question.position', { position: questionIndex + 1, total })}
-        </AppText>
+        </BaseText>
         <PromptText
           variant={isShortWindow || question.prompt.length > MAX_LARGE_PROMPT_LENGTH ? 'readingStrong' : 'title'}
           prompt={question.prompt}
@@ -115,11 +115,11 @@ export function QuestionView({ quiz, question, questionIndex, onClose }: Questio
               ]}
             >
               <View style={[styles.letter, { backgroundColor: isChosen ? colors.primary : colors.surfaceVariant }]}>
-                <AppText variant="label" color={isChosen ? 'onPrimary' : 'onSurface'} maxFontSizeMultiplier={1.4}>
+                <BaseText variant="label" color={isChosen ? 'onPrimary' : 'onSurface'} maxFontSizeMultiplier={1.4}>
                   {OPTION_LETTERS[index]}
-                </AppText>
+                </BaseText>
               </View>
-              <AppText style={[styles.optionText, direction.text]}>{option}</AppText>
+              <BaseText style={[styles.optionText, direction.text]}>{option}</BaseText>
             </PressableView>
           );
         })}

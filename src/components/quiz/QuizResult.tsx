@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDirectionStyles, type DirectionStyles } from '@/components/item/directionStyles';
 import { PlaybackChip } from '@/components/player/PlaybackChip';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Button } from '@/components/ui/Button';
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { HighlightedHeading } from '@/components/ui/HighlightedHeading';
@@ -44,7 +44,7 @@ export function QuizResult({ quiz, onOpenQuiz, onClose }: QuizResultProps): Reac
       <View role="status" style={styles.summary}>
         <View style={[styles.ring, { borderColor: colors[stampColor] }]}>
           <View style={[styles.ring, styles.innerRing, { borderColor: colors[stampColor] }]}>
-            <AppText
+            <BaseText
               variant="display"
               color={stampColor}
               maxFontSizeMultiplier={1}
@@ -52,16 +52,16 @@ export function QuizResult({ quiz, onOpenQuiz, onClose }: QuizResultProps): Reac
               style={styles.score}
             >
               {`${score}/${total}`}
-            </AppText>
+            </BaseText>
           </View>
         </View>
         <View style={styles.verdict}>
           <HighlightedHeading variant="heading">
             {t(isPerfect ? 'result.perfect' : `result.${grade}`)}
           </HighlightedHeading>
-          <AppText color="onSurfaceVariant">
+          <BaseText color="onSurfaceVariant">
             {isPerfect ? t('result.nothingToRewatch') : t('result.rewatch', { count: total - score })}
-          </AppText>
+          </BaseText>
         </View>
       </View>
       <View role="list" aria-label={t('result.review')}>
@@ -100,13 +100,13 @@ function ReviewRow({ question, direction }: { question: Question; direction: Dir
         <PromptText prompt={prompt} answer={options[correctIndex]} tone="success" style={direction.text} />
         <View style={[styles.answerRow, direction.row]}>
           <View style={styles.answers}>
-            <AppText variant="captionStrong" color="success" style={direction.text}>
+            <BaseText variant="captionStrong" color="success" style={direction.text}>
               {t('result.answer', { answer: options[correctIndex] })}
-            </AppText>
+            </BaseText>
             {!isCorrect && chosenIndex !== null && (
-              <AppText variant="caption" color="error" style={direction.text}>
+              <BaseText variant="caption" color="error" style={direction.text}>
                 {t('result.chosen', { answer: options[chosenIndex] })}
-              </AppText>
+              </BaseText>
             )}
           </View>
           <PlaybackChip positionMs={sourceStartMs} />

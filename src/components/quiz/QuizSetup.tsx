@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { GenerationErrorCard } from '@/components/item/GenerationErrorCard';
 import { LanguageButton } from '@/components/item/LanguageButton';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Card } from '@/components/ui/Card';
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { HighlightedHeading } from '@/components/ui/HighlightedHeading';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { Tape } from '@/components/ui/Tape';
+import { TapeStrip } from '@/components/ui/TapeStrip';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useItemScreen, useSelectedSummary } from '@/hooks/useItemScreen';
 import { useCreateQuiz } from '@/hooks/useNotes';
@@ -83,12 +83,12 @@ export function QuizSetup({
       {renderNotice()}
       {hasQuizInProgress && <QuizList quizzes={quizzes.slice(-1)} onOpenQuiz={onOpenQuiz} />}
       <Card style={styles.card}>
-        <Tape />
+        <TapeStrip />
         <HighlightedHeading variant="heading">{t('setup.title')}</HighlightedHeading>
-        <AppText color="onSurfaceVariant">{t('setup.message')}</AppText>
+        <BaseText color="onSurfaceVariant">{t('setup.message')}</BaseText>
         <CountPicker value={count} onChange={selectCount} />
         <View style={styles.language}>
-          <AppText variant="bodyStrong">{t('setup.language')}</AppText>
+          <BaseText variant="bodyStrong">{t('setup.language')}</BaseText>
           <LanguageButton title={t('setup.languageTitle')} lang={lang} onSelect={setChosenLang} />
         </View>
       </Card>

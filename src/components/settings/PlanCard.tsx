@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppLogo } from '@/components/ui/AppLogo';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -35,15 +35,15 @@ function FreePlan(): ReactElement {
     <>
       <View style={styles.row}>
         <View style={styles.figureRow}>
-          <AppText variant="figure">{`${Math.min(minutesUsed, minutesLimit)}/${minutesLimit}`}</AppText>
-          <AppText color="onSurfaceVariant">{t('plan.minutesToday')}</AppText>
+          <BaseText variant="figure">{`${Math.min(minutesUsed, minutesLimit)}/${minutesLimit}`}</BaseText>
+          <BaseText color="onSurfaceVariant">{t('plan.minutesToday')}</BaseText>
         </View>
         <StatusChip tone="neutral" label={t('plan.free')} />
       </View>
       <UsageMeter usedMinutes={minutesUsed} limitMinutes={minutesLimit} label={t('plan.meter')} />
-      <AppText variant="caption" color="onSurfaceVariant">
+      <BaseText variant="caption" color="onSurfaceVariant">
         {isMidnight ? t('plan.resetsAtMidnight', { duration }) : t('plan.resetsAt', { time, duration })}
-      </AppText>
+      </BaseText>
       <Button label={t('plan.upgrade')} style={styles.button} onPress={() => openPaywall({ kind: 'settings' })} />
     </>
   );
@@ -60,17 +60,17 @@ function ProPlan(): ReactElement {
     <>
       <View style={styles.row}>
         <AppLogo size={40} />
-        <AppText variant="title" style={styles.planName}>
+        <BaseText variant="title" style={styles.planName}>
           {t('plan.pro')}
-        </AppText>
+        </BaseText>
         <StatusChip tone="success" icon="checkmark" label={t('plan.active')} />
       </View>
       <View>
-        <AppText>{t('plan.proUsage', { count: minutesUsed })}</AppText>
+        <BaseText>{t('plan.proUsage', { count: minutesUsed })}</BaseText>
         {expiresAt !== null && (
-          <AppText variant="caption" color="onSurfaceVariant">
+          <BaseText variant="caption" color="onSurfaceVariant">
             {t('plan.renewal', { date: new Date(expiresAt).toLocaleDateString(i18n.language, dateOptions) })}
-          </AppText>
+          </BaseText>
         )}
       </View>
       <Button

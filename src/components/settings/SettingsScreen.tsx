@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ModelSettings } from '@/components/models/ModelSettings';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useIsSessionExpired } from '@/hooks/useAuth';
@@ -36,9 +36,9 @@ export function SettingsScreen(): ReactElement {
         <GeneralSection />
         <AccountSection />
         <PrivacySection onDeleteData={() => setIsDeletionOpen(true)} />
-        <AppText variant="caption" color="onSurfaceVariant" align="center" style={styles.version}>
+        <BaseText variant="caption" color="onSurfaceVariant" align="center" style={styles.version}>
           {t('version', { appVersion })}
-        </AppText>
+        </BaseText>
       </ScrollView>
       {isDeletionOpen && <DeleteDataSheet onClose={() => setIsDeletionOpen(false)} />}
     </Screen>

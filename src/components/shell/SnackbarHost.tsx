@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { PressableView } from '@/components/ui/PressableView';
 import { useSnackbarStore } from '@/hooks/useSnackbar';
 import { SPACING, TAB_BAR_HEIGHT, TOUCH_TARGET_SIZE } from '@/theme';
@@ -22,14 +22,14 @@ export function SnackbarHost(): ReactElement | null {
       wrapperStyle={styles.wrapper}
     >
       <View style={styles.row}>
-        <AppText color="inverseOnSurface" numberOfLines={3} style={styles.text}>
+        <BaseText color="inverseOnSurface" numberOfLines={3} style={styles.text}>
           {message.text}
-        </AppText>
+        </BaseText>
         {message.action && (
           <PressableView onPress={pressAction} style={styles.action}>
-            <AppText variant="bodyStrong" color="inversePrimary">
+            <BaseText variant="bodyStrong" color="inversePrimary">
               {message.action.label}
-            </AppText>
+            </BaseText>
           </PressableView>
         )}
       </View>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableView } from '@/components/ui/PressableView';
 import { playHaptic } from '@/lib/haptics';
@@ -42,9 +42,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-            <AppText variant="label" color={color} align="center" maxFontSizeMultiplier={1.3}>
+            <BaseText variant="label" color={color} align="center" maxFontSizeMultiplier={1.3}>
               {t(labelKey)}
-            </AppText>
+            </BaseText>
           </PressableView>
         );
       })}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ItemCaption } from '@/components/library/ItemCaption';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -20,9 +20,9 @@ export function RecordingRow({ item, bytes, onRemove }: StoredRecording & { onRe
     <Card style={styles.card}>
       <ThumbnailFrame uri={useThumbnailUri(item)} seed={item.id} width={60} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <BaseText variant="bodyStrong" numberOfLines={2}>
           {item.title}
-        </AppText>
+        </BaseText>
         <ItemCaption sourceType={item.sourceType} detail={formatBytes(bytes, i18n.language)} />
         {!isRemovable && (
           <View style={styles.status}>

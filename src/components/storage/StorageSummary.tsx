@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Card } from '@/components/ui/Card';
 import { DashedDivider } from '@/components/ui/DashedDivider';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -20,23 +20,23 @@ export function StorageSummary({ usage }: { usage: StorageUsage }): ReactElement
   const fraction = usedBytes === 0 ? 0 : Math.max(MIN_VISIBLE_FRACTION, usedBytes / (usedBytes + freeBytes));
   return (
     <Card style={styles.card}>
-      <AppText variant="figure">{formatBytes(usedBytes, i18n.language)}</AppText>
-      <AppText color="onSurfaceVariant">
+      <BaseText variant="figure">{formatBytes(usedBytes, i18n.language)}</BaseText>
+      <BaseText color="onSurfaceVariant">
         {t(modelBytes > 0 ? 'storage.countWithModels' : 'storage.count', {
           count: recordings.length,
           size: formatBytes(modelBytes, i18n.language),
         })}
-      </AppText>
+      </BaseText>
       <ProgressBar fraction={fraction} label={freeText} style={styles.spaced} />
-      <AppText variant="captionStrong" color="onSurfaceVariant">
+      <BaseText variant="captionStrong" color="onSurfaceVariant">
         {freeText}
-      </AppText>
+      </BaseText>
       {recordings.length > 0 && (
         <>
           <DashedDivider style={styles.spaced} />
-          <AppText variant="caption" color="onSurfaceVariant">
+          <BaseText variant="caption" color="onSurfaceVariant">
             {t('storage.explanation')}
-          </AppText>
+          </BaseText>
         </>
       )}
     </Card>

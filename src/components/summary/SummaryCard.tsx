@@ -5,12 +5,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getDirectionStyles, type DirectionStyles } from '@/components/item/directionStyles';
 import { useIsLargeText } from '@/components/item/useIsLargeText';
 import { PlaybackChip } from '@/components/player/PlaybackChip';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DashedDivider } from '@/components/ui/DashedDivider';
 import { HighlightedHeading } from '@/components/ui/HighlightedHeading';
-import { Tape } from '@/components/ui/Tape';
+import { TapeStrip } from '@/components/ui/TapeStrip';
 import { useCopyText, useNoteHeadings } from '@/hooks/useItemActions';
 import { isRightToLeftLang } from '@/lib/textDirection';
 import { formatTimestamp } from '@/lib/time';
@@ -29,10 +29,10 @@ export function SummaryCard({ title, summary }: { title: string; summary: Summar
 
   return (
     <Card style={styles.card}>
-      <Tape />
-      <AppText testID="summary-overview" selectable variant="reading" style={direction.text}>
+      <TapeStrip />
+      <BaseText testID="summary-overview" selectable variant="reading" style={direction.text}>
         {summary.overview}
-      </AppText>
+      </BaseText>
       <SummarySection
         heading={headings.keyPoints}
         note={summary.engine === 'extractive' ? t('summary.quoted') : undefined}
@@ -79,9 +79,9 @@ function SummarySection({ heading, note, entries, variant, direction }: SummaryS
       <View style={styles.heading}>
         <HighlightedHeading variant="heading">{heading}</HighlightedHeading>
         {note !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant">
+          <BaseText variant="caption" color="onSurfaceVariant">
             {note}
-          </AppText>
+          </BaseText>
         )}
       </View>
       <View role="list" aria-label={heading} style={styles.entries}>
@@ -90,9 +90,9 @@ function SummarySection({ heading, note, entries, variant, direction }: SummaryS
             <View style={[chipColumnStyle, direction.row]}>
               <PlaybackChip positionMs={startMs} />
             </View>
-            <AppText selectable variant={variant} style={[!isLargeText && styles.text, direction.text]}>
+            <BaseText selectable variant={variant} style={[!isLargeText && styles.text, direction.text]}>
               {text}
-            </AppText>
+            </BaseText>
           </View>
         ))}
       </View>

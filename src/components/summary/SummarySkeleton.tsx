@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Card } from '@/components/ui/Card';
 import { DashedDivider } from '@/components/ui/DashedDivider';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Tape } from '@/components/ui/Tape';
+import { TapeStrip } from '@/components/ui/TapeStrip';
 import { SPACING } from '@/theme';
 
 const LAST_LINE_WIDTHS = ['70%', '45%', '85%'] as const;
@@ -15,10 +15,10 @@ export function SummarySkeleton(): ReactElement {
   const { t } = useTranslation('item');
   return (
     <Card role="status" style={styles.card}>
-      <Tape />
-      <AppText variant="heading" color="onSurfaceVariant">
+      <TapeStrip />
+      <BaseText variant="heading" color="onSurfaceVariant">
         {t('summary.writing')}
-      </AppText>
+      </BaseText>
       <Skeleton />
       <Skeleton width="60%" />
       <DashedDivider />

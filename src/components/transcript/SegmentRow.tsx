@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { DirectionStyles } from '@/components/item/directionStyles';
 import { useIsLargeText } from '@/components/item/useIsLargeText';
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { PressableView } from '@/components/ui/PressableView';
 import { formatTimestamp } from '@/lib/time';
 import { SPACING, TOUCH_TARGET_SIZE, useColors } from '@/theme';
@@ -54,19 +54,19 @@ export const SegmentRow = memo(function SegmentRow({
         isActive && { backgroundColor: colors.primaryContainer },
       ]}
     >
-      <AppText
+      <BaseText
         variant="label"
         color={isActive ? 'primary' : 'onSurfaceVariant'}
         style={[styles.time, { minWidth: timeLength * TIME_CHARACTER_WIDTH * fontScale }]}
       >
         {formatTimestamp(segment.startMs)}
-      </AppText>
+      </BaseText>
       <View style={!isLargeText && styles.texts}>
         <SegmentText text={segment.text} segmentIndex={segmentIndex} style={direction.text} />
         {segment.originalText !== null && (
-          <AppText variant="label" color="onSurfaceVariant">
+          <BaseText variant="label" color="onSurfaceVariant">
             {t('transcript.edited')}
-          </AppText>
+          </BaseText>
         )}
       </View>
     </PressableView>

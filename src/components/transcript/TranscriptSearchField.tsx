@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/theme';
@@ -33,14 +33,14 @@ export function TranscriptSearchField({
 
   const matchControls = matchIndex !== null && (
     <View style={styles.controls}>
-      <AppText
+      <BaseText
         role="status"
         variant="caption"
         color="onSurfaceVariant"
         style={[styles.count, !isSingleRow && styles.wideCount]}
       >
         {t('transcript.matchPosition', { position: matchIndex + 1, total: matchCount })}
-      </AppText>
+      </BaseText>
       <IconButton icon="chevron-up" size={20} label={t('transcript.previousMatch')} onPress={() => onStep(-1)} />
       <IconButton icon="chevron-down" size={20} label={t('transcript.nextMatch')} onPress={() => onStep(1)} />
     </View>
@@ -53,9 +53,9 @@ export function TranscriptSearchField({
       </SearchField>
       {!isSingleRow && matchControls && <View style={styles.secondRow}>{matchControls}</View>}
       {matchIndex === null && query.trim() !== '' && (
-        <AppText role="status" variant="caption" color="onSurfaceVariant" style={styles.noMatch}>
+        <BaseText role="status" variant="caption" color="onSurfaceVariant" style={styles.noMatch}>
           {t('transcript.noMatch')}
-        </AppText>
+        </BaseText>
       )}
     </>
   );

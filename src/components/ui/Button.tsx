@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors, type ColorRole } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 import { PressableView } from './PressableView';
 
@@ -73,14 +73,14 @@ export function Button({
       {isLoading && <ActivityIndicator aria-hidden size={iconSize} color={colors[content]} />}
       {!isLoading && logo}
       {!isLoading && icon && <Icon name={icon} size={iconSize} color={content} />}
-      <AppText
+      <BaseText
         variant={isCompact ? 'captionStrong' : 'readingStrong'}
         color={content}
         align="center"
         style={styles.label}
       >
         {label}
-      </AppText>
+      </BaseText>
       {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={content} />}
     </PressableView>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
@@ -45,7 +45,7 @@ export function ConfirmSheet({
   );
   return (
     <Sheet title={title} onClose={closeUnlessBusy} footer={buttons}>
-      <AppText>{message}</AppText>
+      <BaseText>{message}</BaseText>
       {children}
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
@@ -26,13 +26,13 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
           <IconTile icon={icon} size={64} />
         </View>
       )}
-      <AppText role="heading" variant="heading" align="center" style={styles.text}>
+      <BaseText role="heading" variant="heading" align="center" style={styles.text}>
         {title}
-      </AppText>
+      </BaseText>
       {message !== undefined && (
-        <AppText color="onSurfaceVariant" align="center" style={styles.text}>
+        <BaseText color="onSurfaceVariant" align="center" style={styles.text}>
           {message}
-        </AppText>
+        </BaseText>
       )}
       {children !== undefined && <View style={styles.actions}>{children}</View>}
     </View>

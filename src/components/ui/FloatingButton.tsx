@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SCREEN_MARGIN, SPACING, useColors } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 import { PressableView } from './PressableView';
 
@@ -42,9 +42,9 @@ export function FloatingButton({
     >
       <Icon name={icon} size={isLabelVisible ? 22 : 30} color="onPrimary" />
       {isLabelVisible && (
-        <AppText variant="readingStrong" color="onPrimary">
+        <BaseText variant="readingStrong" color="onPrimary">
           {label}
-        </AppText>
+        </BaseText>
       )}
     </PressableView>
   );

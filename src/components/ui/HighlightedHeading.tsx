@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, useColors } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 
 interface HighlightedHeadingProps {
   children: string;
@@ -21,9 +21,9 @@ export function HighlightedHeading({
   return (
     <View style={[styles.container, isCentered && styles.centered]}>
       <View style={[styles.stroke, { backgroundColor: colors.highlight, height: variant === 'display' ? 17 : 12 }]} />
-      <AppText role="heading" variant={variant} align={isCentered ? 'center' : undefined} style={styles.text}>
+      <BaseText role="heading" variant={variant} align={isCentered ? 'center' : undefined} style={styles.text}>
         {children}
-      </AppText>
+      </BaseText>
     </View>
   );
 }

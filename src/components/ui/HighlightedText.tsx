@@ -4,9 +4,9 @@ import { Text } from 'react-native';
 import type { TextRange } from '@/lib/searchText';
 import { useColors } from '@/theme';
 
-import { AppText, type AppTextProps } from './AppText';
+import { BaseText, type BaseTextProps } from './BaseText';
 
-interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
+interface HighlightedTextProps extends Omit<BaseTextProps, 'children'> {
   text: string;
   /** Sorted and not overlapping. */
   ranges: readonly TextRange[];
@@ -19,7 +19,7 @@ export function HighlightedText({ text, ranges, currentRangeIndex, ...textProps 
   const matchStyle = { backgroundColor: colors.highlight, color: colors.onSurface };
   const currentStyle = { backgroundColor: colors.primary, color: colors.onPrimary };
   return (
-    <AppText {...textProps}>
+    <BaseText {...textProps}>
       {ranges.map(({ start, end }, index) => (
         <Fragment key={start}>
           {text.slice(ranges[index - 1]?.end ?? 0, start)}
@@ -29,6 +29,6 @@ export function HighlightedText({ text, ranges, currentRangeIndex, ...textProps 
         </Fragment>
       ))}
       {text.slice(ranges.at(-1)?.end ?? 0)}
-    </AppText>
+    </BaseText>
   );
 }

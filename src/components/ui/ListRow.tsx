@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_HEIGHT, SPACING, type ColorRole } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 import { PressableView } from './PressableView';
 
@@ -36,16 +36,16 @@ export function ListRow({
       {icon && <Icon name={icon} size={22} color={color} />}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <AppText variant="bodyStrong" color={color}>
+          <BaseText variant="bodyStrong" color={color}>
             {title}
-          </AppText>
+          </BaseText>
           {description !== undefined && (
-            <AppText variant="caption" color="onSurfaceVariant">
+            <BaseText variant="caption" color="onSurfaceVariant">
               {description}
-            </AppText>
+            </BaseText>
           )}
         </View>
-        {value !== undefined && <AppText color="onSurfaceVariant">{value}</AppText>}
+        {value !== undefined && <BaseText color="onSurfaceVariant">{value}</BaseText>}
       </View>
       {children}
       {trailingIcon && <Icon name={trailingIcon} size={18} color="onSurfaceVariant" />}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, useColors } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 import { getToneColors, type Tone } from './StatusChip';
 
@@ -27,11 +27,11 @@ export function NoticeCard({ tone, icon, title, message, cornerAction, children 
         <Icon name={icon} size={title === undefined ? 18 : 22} color={content} />
         <View style={styles.texts}>
           {title !== undefined && (
-            <AppText variant="bodyStrong" style={Boolean(cornerAction) && styles.titleBesideAction}>
+            <BaseText variant="bodyStrong" style={Boolean(cornerAction) && styles.titleBesideAction}>
               {title}
-            </AppText>
+            </BaseText>
           )}
-          <AppText variant="caption">{message}</AppText>
+          <BaseText variant="caption">{message}</BaseText>
         </View>
       </View>
       {children}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { playHaptic } from '@/lib/haptics';
 import { CONTROL_HEIGHT, SPACING } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { Icon } from './Icon';
 import { PressableView } from './PressableView';
 
@@ -26,13 +26,13 @@ export function OptionRow({ title, description, isSelected, onSelect, children }
   return (
     <PressableView role="radio" aria-checked={isSelected} onPress={handlePress} style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={isSelected ? 'primary' : 'onSurface'}>
+        <BaseText variant="bodyStrong" color={isSelected ? 'primary' : 'onSurface'}>
           {title}
-        </AppText>
+        </BaseText>
         {description !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant">
+          <BaseText variant="caption" color="onSurfaceVariant">
             {description}
-          </AppText>
+          </BaseText>
         )}
       </View>
       {children}

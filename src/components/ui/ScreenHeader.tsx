@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '@/hooks/useGoBack';
 import { CONTROL_HEIGHT, SPACING } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { IconButton } from './IconButton';
 
 /** The header of a pushed screen: a back button, a title, and `children` as actions. */
@@ -15,9 +15,9 @@ export function ScreenHeader({ title, children }: { title: string; children?: Re
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" label={t('back')} onPress={goBack} />
-      <AppText role="heading" variant="readingStrong" numberOfLines={1} style={styles.title}>
+      <BaseText role="heading" variant="readingStrong" numberOfLines={1} style={styles.title}>
         {title}
-      </AppText>
+      </BaseText>
       {children}
     </View>
   );

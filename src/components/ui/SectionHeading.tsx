@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 
 export function SectionHeading({ children }: { children: string }): ReactElement {
   return (
-    <AppText role="heading" variant="heading" color="onSurfaceVariant" style={styles.heading}>
+    <BaseText role="heading" variant="heading" color="onSurfaceVariant" style={styles.heading}>
       {children}
-    </AppText>
+    </BaseText>
   );
 }
 

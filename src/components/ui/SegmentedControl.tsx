@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { playHaptic } from '@/lib/haptics';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { PressableView } from './PressableView';
 
 const TRACK_INSET = 3;
@@ -41,7 +41,7 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
-              <AppText
+              <BaseText
                 variant="captionStrong"
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
                 align="center"
@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
                 style={styles.label}
               >
                 {option.label}
-              </AppText>
+              </BaseText>
             </View>
           </PressableView>
         );

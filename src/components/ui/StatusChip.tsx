@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, useColors, type ColorRole } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 
 const TONE_COLORS = {
@@ -26,9 +26,9 @@ export function StatusChip({ label, tone, icon }: { label: string; tone: Tone; i
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={12} color={content} />}
-      <AppText variant="label" color={content} style={styles.label}>
+      <BaseText variant="label" color={content} style={styles.label}>
         {label}
-      </AppText>
+      </BaseText>
     </View>
   );
 }

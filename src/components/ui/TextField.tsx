@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILY, RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_SIZE, useColors } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -37,9 +37,9 @@ export function TextField({
   return (
     <View style={styles.container}>
       {isLabelVisible && (
-        <AppText aria-hidden variant="captionStrong" color="onSurfaceVariant">
+        <BaseText aria-hidden variant="captionStrong" color="onSurfaceVariant">
           {label}
-        </AppText>
+        </BaseText>
       )}
       <View
         style={[
@@ -82,9 +82,9 @@ export function TextField({
         {children}
       </View>
       {errorText !== undefined && (
-        <AppText role="alert" variant="caption" color="error">
+        <BaseText role="alert" variant="caption" color="error">
           {errorText}
-        </AppText>
+        </BaseText>
       )}
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTimestamp } from '@/lib/time';
 import { MEDIA_COLORS, SPACING, useColors } from '@/theme';
 
-import { AppText } from './AppText';
+import { BaseText } from './BaseText';
 import { WaveformArtwork } from './WaveformArtwork';
 
 const ASPECT_RATIO = 4 / 3;
@@ -44,9 +44,9 @@ export function ThumbnailFrame({
         )}
       </View>
       {durationSec !== undefined && (
-        <AppText variant="label" maxFontSizeMultiplier={1.3} style={styles.duration}>
+        <BaseText variant="label" maxFontSizeMultiplier={1.3} style={styles.duration}>
           {formatTimestamp(durationSec * 1000)}
-        </AppText>
+        </BaseText>
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { preloadSearchDocuments, searchTranscripts, type TranscriptMatch } from '@/db/searchIndex';
+import { preloadSearchDocuments, findLibraryMatches, type TranscriptMatch } from '@/db/searchIndex';
 import { throwIfAborted } from '@/lib/appError';
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { Unsubscribe } from '@/types/store';
@@ -11,7 +11,7 @@ import { createPipeline, type Pipeline } from './pipeline';
 
 export interface Library extends ItemRemoval {
   /** Returns the first occurrence of `query` in each transcript, by item ID. Throws `cancelled`. */
-  searchTranscripts(query: string, signal: AbortSignal): Promise<Map<string, TranscriptMatch>>;
+  findLibraryMatches(query: string, signal: AbortSignal): Promise<Map<string, TranscriptMatch>>;
   /** Makes the next search faster. A failure is only logged. */
   preloadTranscripts(): void;
   /** Returns the size of each item's files, by item ID. */
@@ -38,10 +38,10 @@ export async function createLibraryServices(dependencies: LibraryDependencies): 
     library: {
       ...removal,
       // Each keystroke aborts the previous search, so that only the running scan delays the latest one.
-      searchTranscripts: (query, signal) =>
+      findLibraryMatches: (query, signal) =>
         enqueueSearch(() => {
           throwIfAborted(signal);
-          return searchTranscripts(database, query);
+          return findLibraryMatches(database, query);
         }),
       preloadTranscripts() {
         preloadSearchDocuments(database).catch((error: unknown) =>

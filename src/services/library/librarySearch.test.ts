@@ -5,8 +5,8 @@ it('a search that is aborted while it waits does not scan the transcripts', asyn
   const selectRows = jest.spyOn(services.database, 'selectRows');
   const controller = new AbortController();
 
-  const abortedSearch = services.library.searchTranscripts('cor', controller.signal);
-  const latestSearch = services.library.searchTranscripts('coral', new AbortController().signal);
+  const abortedSearch = services.library.findLibraryMatches('cor', controller.signal);
+  const latestSearch = services.library.findLibraryMatches('coral', new AbortController().signal);
   controller.abort();
   await Promise.allSettled([abortedSearch, latestSearch]);
 

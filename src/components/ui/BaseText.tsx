@@ -7,19 +7,19 @@ const MAX_FONT_SCALE = 2;
 /** Handwritten headings start large, so they scale less. */
 const MAX_HEADING_FONT_SCALE = 1.4;
 
-export interface AppTextProps extends TextProps {
+export interface BaseTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorRole;
   align?: 'center' | 'right';
 }
 
-export function AppText({
+export function BaseText({
   variant = 'body',
   color = 'onSurface',
   align,
   style,
   ...textProps
-}: AppTextProps): ReactElement {
+}: BaseTextProps): ReactElement {
   const colors = useColors();
   const isHandwritten = variant === 'display' || variant === 'heading';
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/theme';
 
 /** A strip of tape across the top edge of its parent. */
-export function Tape(): ReactElement {
+export function TapeStrip(): ReactElement {
   return <View style={[styles.tape, { backgroundColor: useColors().tape }]} />;
 }
 

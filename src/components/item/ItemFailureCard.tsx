@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BaseText } from '@/components/ui/BaseText';
 import { Button } from '@/components/ui/Button';
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,7 +17,7 @@ import { needsUserAction } from './needsUserAction';
 import { RestoreChargeButton } from './RestoreChargeButton';
 
 /** Says why processing stopped and what is safe, which depends on the step that failed. It collapses to make room for reading. */
-export function FailureCard({ item }: { item: Item }): ReactElement {
+export function ItemFailureCard({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation(['item', 'common']);
   const { browseFiles } = useImportActions();
   const retryItem = useRetryItem();
@@ -42,9 +42,9 @@ export function FailureCard({ item }: { item: Item }): ReactElement {
   if (isCollapsed) {
     return (
       <View style={[styles.bar, { backgroundColor: colors.errorContainer }]}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <BaseText variant="bodyStrong" numberOfLines={1} style={styles.title}>
           {title}
-        </AppText>
+        </BaseText>
         <IconButton icon="refresh" size={20} color="error" label={t('common:retry')} onPress={retry} />
         <IconButton icon="chevron-down" size={20} label={t('failure.expand')} onPress={() => setIsCollapsed(false)} />
       </View>
