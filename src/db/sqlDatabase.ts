@@ -1,3 +1,4 @@
+import { AppError } from '@/lib/appError';
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { SqlConnection, SqlValue } from '@/types/adapters/storage';
 
@@ -5,6 +6,7 @@ import { SQL_MIGRATIONS } from './sqlMigrations';
 
 /** An upper limit: 200 hours of speech are about 15 MB of text. */
 const PAGE_CACHE_KIB = 32 * 1024;
+const SQLITE_FULL_MESSAGE = 'database or disk is full';
 
 /** Serializes access to the one connection, so that no statement runs inside another caller's transaction. */
 export interface SqlDatabase {
@@ -33,7 +35,8 @@ async function runInTransaction(
   } catch (error) {
     // After a full disk or an I/O error SQLite has already rolled back, and ROLLBACK's own error would hide `error`.
     await connection.execAsync('ROLLBACK').catch(() => undefined);
-    throw error;
+    const isDiskFull = error instanceof Error && error.message.includes(SQLITE_FULL_MESSAGE);
+    throw isDiskFull ? new AppError('not_enough_storage', error.message, { cause: error }) : error;
   }
 }
 
