@@ -65,6 +65,7 @@ export function SheetPanel({
           styles.panel,
           isFullHeight && styles.fill,
           { backgroundColor: colors.background, paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+          { boxShadow: `0 -1px 0 ${colors.outlineVariant}` },
           offsetStyle,
         ]}
       >
