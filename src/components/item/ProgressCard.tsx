@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BaseText } from '@/components/ui/BaseText';
 import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { IndeterminateProgressBar, ProgressBar } from '@/components/ui/ProgressBar';
 import { useItemProgress } from '@/hooks/useItemProgress';
 import { SPACING } from '@/theme';
 import type { Item, ItemStatus } from '@/types/item';
@@ -38,13 +37,7 @@ export function ProgressCard({ item, status }: ProgressCardProps): ReactElement 
           {getDetail()}
         </BaseText>
       </View>
-      {progress ? (
-        <ProgressBar fraction={progress.fraction} label={step} />
-      ) : (
-        <View accessible role="progressbar" aria-label={step}>
-          <Skeleton height={6} />
-        </View>
-      )}
+      {progress ? <ProgressBar fraction={progress.fraction} label={step} /> : <IndeterminateProgressBar label={step} />}
     </Card>
   );
 }
