@@ -96,6 +96,17 @@ test.describe('transcript', () => {
     await expect(activeSegment).toBeInViewport();
   });
 
+  test('offers the way back after a scroll in the frame that shows the playing segment', async ({ page, t }) => {
+    await page.goto(`/item/${await launchWithReadyItem(page, t)}?startMs=252000`);
+    await page.waitForFunction(() => {
+      let scrollView = document.querySelector('[aria-current=true]');
+      while (scrollView?.scrollTop === 0) scrollView = scrollView.parentElement;
+      scrollView?.scrollBy(0, 1200);
+      return scrollView !== null;
+    });
+    await expect(page.getByRole('button', { name: 'Back to 4:' })).toBeVisible();
+  });
+
   test('opens at the moment and the query of a link', async ({ page, t }) => {
     await page.goto(`/item/${await launchWithReadyItem(page, t)}?startMs=291000&query=algae`);
     await expect(page.locator('[aria-current=true]').getByTestId('search-match')).toBeInViewport();

@@ -31,6 +31,7 @@ export function useScrollToTarget(target: ScrollTarget, onUserScroll: ScrollHand
   const matchKey = useDeferredValue(target.matchKey);
   const listRef = useRef<FlashListRef<Segment>>(null);
   const pendingScrollCount = useRef(0);
+  const hasUncheckedScroll = useRef(false);
   /** The row that the list was last scrolled to, or null while it does not follow. */
   const followedIndex = useRef<number | null>(null);
   const isMotionReduced = useReducedMotion();
@@ -52,9 +53,13 @@ export function useScrollToTarget(target: ScrollTarget, onUserScroll: ScrollHand
     if (isMatch && isRowClearOfEdges(list, targetIndex)) return;
     const animated = !isMatch && !isMotionReduced && isRowVisible(list, targetIndex);
     pendingScrollCount.current++;
-    void list
-      .scrollToIndex({ index: targetIndex, animated, viewPosition: TARGET_VIEW_POSITION })
-      .finally(() => pendingScrollCount.current--);
+    hasUncheckedScroll.current = false;
+    void list.scrollToIndex({ index: targetIndex, animated, viewPosition: TARGET_VIEW_POSITION }).finally(() => {
+      pendingScrollCount.current--;
+      // The promise settles up to 300 ms after the list has moved, and the user can scroll away in that time.
+      const isLatestScroll = pendingScrollCount.current === 0 && followedIndex.current === targetIndex;
+      if (isLatestScroll && hasUncheckedScroll.current && !isRowVisible(list, targetIndex)) setIsFollowing(false);
+    });
   }, [targetIndex, isMatch, isLoaded, isFollowing, isMotionReduced]);
 
   const onLoad = useCallback(() => setIsLoaded(true), []);
@@ -62,7 +67,8 @@ export function useScrollToTarget(target: ScrollTarget, onUserScroll: ScrollHand
   const onScroll = useCallback<ScrollHandler>(
     (event) => {
       const list = listRef.current;
-      if (!list || !isLoaded || pendingScrollCount.current > 0) return;
+      hasUncheckedScroll.current = pendingScrollCount.current > 0;
+      if (!list || !isLoaded || hasUncheckedScroll.current) return;
       // A screen reader, a mouse wheel and a tap on the status bar all scroll without a drag.
       if (followedIndex.current !== null && isRowVisible(list, followedIndex.current)) return;
       setIsFollowing(false);
